@@ -1,0 +1,87 @@
+import { DAY_MS, HOUR_MS, HOURS_PER_DAY, MINUTE_MS } from './duration';
+import { toUtcDate, type LocalDate } from './localDate';
+import { createTime, parseTime, type LocalTime } from './localTime';
+
+const WALL_CLOCK_PATTERN = /(\d+)\D+(\d+)\D+(\d+)\D+(\d+)\D+(\d+)/;
+
+// Constructing a formatter crosses JNI and scans the zone list on Android.
+const formattersByZone = new Map<string, Intl.DateTimeFormat>();
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  let formatter = formattersByZone.get(timeZone);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      calendar: 'gregory',
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+    formattersByZone.set(timeZone, formatter);
+  }
+  return formatter;
+}
+
+/**
+ * Returns the wall-clock minute of `instantMs` in `timeZone`, encoded as UTC milliseconds.
+ * It parses `format()` because Hermes on iOS has defects in `formatToParts` and offset names.
+ */
+function getWallClockMs(instantMs: number, timeZone: string): number {
+  const text = getFormatter(timeZone).format(instantMs);
+  const match = WALL_CLOCK_PATTERN.exec(text);
+  if (!match) {
+    throw new Error(`Cannot parse Intl output "${text}" for timeZone ${timeZone}`);
+  }
+  const [, month, day, year, hour, minute] = match;
+  // Some ICU versions format midnight as hour 24.
+  const hourOfDay = Number(hour) % HOURS_PER_DAY;
+  return Date.UTC(Number(year), Number(month) - 1, Number(day), hourOfDay, Number(minute));
+}
+
+/** `instantMs` must be a whole minute. */
+function getOffsetMs(instantMs: number, timeZone: string): number {
+  return getWallClockMs(instantMs, timeZone) - instantMs;
+}
+
+export interface WallClock {
+  date: LocalDate;
+  time: LocalTime;
+}
+
+export function toWallClock(instantMs: number, timeZone: string): WallClock {
+  const wallClock = new Date(getWallClockMs(instantMs, timeZone));
+  return {
+    date: toUtcDate(wallClock.getTime()),
+    time: createTime(wallClock.getUTCHours(), wallClock.getUTCMinutes()),
+  };
+}
+
+/**
+ * Returns a function that converts a wall-clock time on `date` to epoch milliseconds. A time that
+ * daylight saving skips moves forward by the gap; a repeated time resolves to its first instant.
+ * Except near a transition, the returned function makes no `Intl` call.
+ */
+export function createInstantResolver(
+  date: LocalDate,
+  timeZone: string,
+): (time: LocalTime) => number {
+  const utcMidnightMs = Date.parse(date);
+  // These two instants enclose the local date in every zone.
+  const offsetBeforeMs = getOffsetMs(utcMidnightMs - DAY_MS, timeZone);
+  const offsetAfterMs = getOffsetMs(utcMidnightMs + 2 * DAY_MS, timeZone);
+
+  return time => {
+    const { hour, minute } = parseTime(time);
+    const wallClockMs = utcMidnightMs + hour * HOUR_MS + minute * MINUTE_MS;
+    if (offsetBeforeMs === offsetAfterMs) {
+      return wallClockMs - offsetBeforeMs;
+    }
+    const validOffsetMs = [offsetBeforeMs, offsetAfterMs].find(
+      offsetMs => getOffsetMs(wallClockMs - offsetMs, timeZone) === offsetMs,
+    );
+    return wallClockMs - (validOffsetMs ?? offsetBeforeMs);
+  };
+}

@@ -1,0 +1,4 @@
+export * from './fonts';
+export * from './icons';
+export * from './metrics';
+export * from './palettes';
