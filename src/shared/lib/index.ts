@@ -1,3 +1,4 @@
+export * from './collections';
 export * from './color';
 export * from './createRequiredContext';
 export * from './createUuid';
@@ -7,4 +8,5 @@ export * from './localTime';
 export * from './schemas';
 export * from './serialQueue';
 export * from './text';
+export * from './useExclusiveTask';
 export * from './zonedTime';

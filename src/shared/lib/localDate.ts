@@ -33,3 +33,7 @@ export function listDates(startDate: LocalDate, dayCount: number): LocalDate[] {
 export function getWeekday(date: LocalDate): Weekday {
   return new Date(date).getUTCDay() as Weekday;
 }
+
+export function getLaterDate(date: LocalDate, otherDate: LocalDate | null): LocalDate {
+  return otherDate !== null && otherDate > date ? otherDate : date;
+}

@@ -22,3 +22,8 @@ export function addMinutes(time: LocalTime, minuteCount: number): LocalTime {
     (hour * MINUTES_PER_HOUR + minute + minuteCount + MINUTES_PER_DAY) % MINUTES_PER_DAY;
   return createTime(Math.floor(total / MINUTES_PER_HOUR), total % MINUTES_PER_HOUR);
 }
+
+/** Converts `hour` (0 to 23) to the hour on a 12-hour clock (1 to 12). */
+export function toTwelveHour(hour: number): number {
+  return hour % HOURS_PER_HALF_DAY || HOURS_PER_HALF_DAY;
+}

@@ -1,3 +1,4 @@
+import { memoizeByKey } from './collections';
 import { DAY_MS, HOUR_MS, HOURS_PER_DAY, MINUTE_MS } from './duration';
 import { toUtcDate, type LocalDate } from './localDate';
 import { createTime, parseTime, type LocalTime } from './localTime';
@@ -5,12 +6,9 @@ import { createTime, parseTime, type LocalTime } from './localTime';
 const WALL_CLOCK_PATTERN = /(\d+)\D+(\d+)\D+(\d+)\D+(\d+)\D+(\d+)/;
 
 // Constructing a formatter crosses JNI and scans the zone list on Android.
-const formattersByZone = new Map<string, Intl.DateTimeFormat>();
-
-function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  let formatter = formattersByZone.get(timeZone);
-  if (!formatter) {
-    formatter = new Intl.DateTimeFormat('en-US', {
+const getFormatter = memoizeByKey(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-US', {
       timeZone,
       calendar: 'gregory',
       hour12: false,
@@ -19,11 +17,8 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
       day: 'numeric',
       hour: 'numeric',
       minute: 'numeric',
-    });
-    formattersByZone.set(timeZone, formatter);
-  }
-  return formatter;
-}
+    }),
+);
 
 /**
  * Returns the wall-clock minute of `instantMs` in `timeZone`, encoded as UTC milliseconds.

@@ -19,7 +19,8 @@ export interface Clock {
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
+  /** Removes every key. */
+  clear(): Promise<void>;
 }
 
 export interface AppLifecycle {
@@ -74,7 +75,7 @@ export interface SystemAppearance {
 }
 
 export interface ScreenReader {
-  isEnabled(): Promise<boolean>;
+  isEnabled(): boolean;
   announce(message: string): void;
 }
 

@@ -2,6 +2,7 @@
 export const ICON_GLYPHS = {
   'alarm-clock': '\uea13',
   'arrow-left': '\uea70',
+  'battery-full': '\ueaa6',
   'battery-low': '\ueaa8',
   bed: '\ueaae',
   bell: '\ueab4',
@@ -23,7 +24,6 @@ export const ICON_GLYPHS = {
   leaf: '\uec26',
   moon: '\ueca1',
   pause: '\uecc0',
-  play: '\uecd3',
   plus: '\uecd8',
   reload: '\uecfa',
   repeat: '\uecfe',

@@ -8,6 +8,9 @@ export const BORDER_WIDTH = 2;
 export const SHADOW_OFFSET = 4;
 export const TOUCH_TARGET_SIZE = 48;
 export const ICON_SIZE = 24;
+export const BADGE_SIZE = 40;
+export const ADD_BUTTON_SIZE = 56;
+export const LAUNCH_MARK_SIZE = 112;
 
 /** Width of the centred content column on tablets. */
 export const MAX_CONTENT_WIDTH = 560;
