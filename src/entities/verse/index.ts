@@ -1,0 +1,1 @@
+export { attachPauseMarks, getDailyVerse } from './dailyVerse';
