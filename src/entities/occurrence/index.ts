@@ -1,0 +1,5 @@
+export * from './occurrence';
+export { HISTORY_DAY_COUNT } from './pruneHistory';
+export * from './queries';
+export { reconcileOccurrences } from './reconcileOccurrences';
+export { completeOccurrence, reopenOccurrence, snoozeOccurrence } from './transitions';

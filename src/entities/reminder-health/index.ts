@@ -1,0 +1,2 @@
+export * from './healthStore';
+export * from './reminderHealth';
