@@ -1,0 +1,92 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createHealthStore, type HealthStore } from '@/entities/reminder-health';
+import { createUserDataStore, type CommitOptions, type UserDataStore } from '@/entities/user-data';
+import { createUpdateChecker, type UpdateChecker } from '@/features/check-update';
+import { applyReminderAction } from '@/features/handle-reminder-action';
+import { createNotificationSync } from '@/features/sync-notifications';
+import { createWidgetContent, createWidgetUpdater } from '@/features/update-home-widget';
+import { selectLocale } from '@/shared/i18n';
+import type {
+  HomeWidgetContent,
+  PlatformServices,
+  RegionalSettings,
+  ReminderActionEvent,
+} from '@/shared/platform';
+
+/** The state of one process, shared by the UI and the background handlers. */
+export interface AppRuntime {
+  services: PlatformServices;
+  store: UserDataStore;
+  health: HealthStore;
+  updateChecker: UpdateChecker;
+  regionalSettings: StoreApi<RegionalSettings>;
+  /** The entry point calls this when it creates the UI. Never rejects. */
+  handleUiStart(): Promise<void>;
+}
+
+/** Connects every platform event to the write path. This module must import no screen. */
+export function createAppRuntime(services: PlatformServices): AppRuntime {
+  const { storage, clock, logger, deviceInfo, scheduler, lifecycle, homeWidget } = services;
+
+  const health = createHealthStore();
+  const regionalSettings = createStore(() => deviceInfo.getRegionalSettings());
+  const syncNotifications = createNotificationSync(services, health);
+  const updateHomeWidget = createWidgetUpdater(services);
+  const store = createUserDataStore({
+    storage,
+    clock,
+    logger,
+    getDefaultLocale: () => selectLocale(deviceInfo.getLanguageCodes()),
+    async onCommit(snapshot, options) {
+      await syncNotifications(snapshot, options);
+      await updateHomeWidget(getWidgetContent());
+    },
+  });
+  const updateChecker = createUpdateChecker(services, store);
+
+  function getWidgetContent(): HomeWidgetContent {
+    return createWidgetContent(
+      store.state.getState(),
+      deviceInfo.getRegionalSettings().uses24HourClock,
+    );
+  }
+
+  async function handleAction(event: ReminderActionEvent): Promise<void> {
+    try {
+      await store.updateUserData(applyReminderAction(event));
+      await store.waitUntilIdle();
+    } catch (error) {
+      logger.logError(`Failed to store action ${event.action} for ${event.occurrenceId}`, error);
+    }
+  }
+
+  async function handleForeground(options?: CommitOptions): Promise<void> {
+    regionalSettings.setState(deviceInfo.getRegionalSettings());
+    await store.rebuildWindow(options);
+    try {
+      health.setState({ power: await services.systemSettings.getPowerStatus() });
+    } catch (error) {
+      logger.logError('Failed to read the power status', error);
+    }
+    await updateChecker.checkIfDue();
+  }
+
+  scheduler.onAction(handleAction);
+  scheduler.onDelivery(() => store.rebuildWindow());
+  lifecycle.onSystemEvent(() => store.rebuildWindow({ rescheduleAll: true }));
+  lifecycle.onResume(() => handleForeground());
+  homeWidget.onContentRequest(async () => {
+    await store.rebuildWindow();
+    return getWidgetContent();
+  });
+
+  return {
+    services,
+    store,
+    health,
+    updateChecker,
+    regionalSettings,
+    handleUiStart: () => handleForeground({ rescheduleAll: true }),
+  };
+}

@@ -1,0 +1,2 @@
+export { createUpdateChecker, type UpdateChecker } from './createUpdateChecker';
+export { UpdateCheckerContext, useUpdateCheck } from './useUpdateCheck';

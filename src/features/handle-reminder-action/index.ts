@@ -1,0 +1,2 @@
+export { applyReminderAction } from './applyReminderAction';
+export { useReminderActions } from './useReminderActions';

@@ -1,0 +1,1 @@
+export { createNotificationSync } from './createNotificationSync';

@@ -1,0 +1,2 @@
+export { createWidgetContent } from './createWidgetContent';
+export { createWidgetUpdater } from './createWidgetUpdater';
