@@ -1,0 +1,1 @@
+export { useDeleteActivity } from './useDeleteActivity';

@@ -1,0 +1,1 @@
+export { DeleteAllDialog } from './DeleteAllDialog';

@@ -1,0 +1,2 @@
+export { ExportMenuRow } from './ExportMenuRow';
+export { useSaveFile } from './useSaveFile';

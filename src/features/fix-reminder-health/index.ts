@@ -1,0 +1,2 @@
+export { FixChip } from './FixChip';
+export { useHealthFixes } from './useHealthFixes';

@@ -1,0 +1,1 @@
+export { ImportFlow } from './ImportFlow';

@@ -1,0 +1,3 @@
+export { PauseMenuRow } from './PauseMenuRow';
+export { PauseNotice } from './PauseNotice';
+export { usePause } from './usePause';

@@ -1,0 +1,1 @@
+export { ActivityEditorPage } from './ui/ActivityEditorPage';

@@ -1,0 +1,1 @@
+export { DataRecoveryPage } from './DataRecoveryPage';

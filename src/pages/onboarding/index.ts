@@ -1,0 +1,3 @@
+export { LanguageStep } from './LanguageStep';
+export { PermissionStep } from './PermissionStep';
+export { ThemeStep } from './ThemeStep';

@@ -1,0 +1,1 @@
+export { ReminderHealthPage } from './ReminderHealthPage';

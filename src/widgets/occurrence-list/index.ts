@@ -1,0 +1,1 @@
+export { OccurrenceList } from './OccurrenceList';

@@ -1,0 +1,2 @@
+export { AppearanceSelector } from './AppearanceSelector';
+export { ThemeSelector } from './ThemeSelector';
