@@ -1,0 +1,7 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp" android:height="108dp"
+    android:viewportWidth="108" android:viewportHeight="108">
+    <group android:scaleX="3" android:scaleY="3" android:translateX="33" android:translateY="33">
+        <path android:fillColor="#FFCDB5" android:pathData="M9,0h5v1h-5zM8,1h6v1h-6zM0,2h4v1h-4zM7,2h7v1h-7zM0,3h5v1h-5zM7,3h6v1h-6zM0,4h6v1h-6zM7,4h5v1h-5zM1,5h8v1h-8zM3,6h5v1h-5zM6,7h2v1h-2zM6,8h2v1h-2zM4,9h6v1h-6zM2,10h10v1h-10zM1,11h4v1h-4zM9,11h4v1h-4zM2,12h10v1h-10zM4,13h6v1h-6z" />
+    </group>
+</vector>
