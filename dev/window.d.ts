@@ -1,0 +1,7 @@
+import type { FakeDevice } from '@test/fakes/FakeDevice';
+
+declare global {
+  interface Window {
+    fakeDevice: FakeDevice;
+  }
+}

@@ -1,0 +1,3 @@
+export * from './addHistory';
+export * from './buildDailyActivities';
+export * from './buildUserData';
