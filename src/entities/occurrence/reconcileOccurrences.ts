@@ -38,6 +38,20 @@ function isUpcomingInWindow(occurrence: Occurrence, schedule: Schedule): boolean
   );
 }
 
+function addMissingOccurrences(
+  occurrences: Occurrence[],
+  dates: LocalDate[],
+  activity: Activity,
+  schedule: Schedule,
+): Occurrence[] {
+  const existingDates = occurrences.map(occurrence => occurrence.date);
+  const created = dates
+    .filter(date => !existingDates.includes(date))
+    .map(date => createOccurrence(activity, date, schedule))
+    .filter(occurrence => occurrence !== null);
+  return occurrences.concat(created);
+}
+
 function reconcileActivity(
   activity: Activity,
   stored: Occurrence[],
@@ -47,22 +61,18 @@ function reconcileActivity(
   const refreshed = stored
     .map(occurrence => refreshOccurrence(occurrence, activity, schedule))
     .filter(occurrence => occurrence !== null);
+  const occurrences = addMissingOccurrences(refreshed, windowDates, activity, schedule);
 
   // Deliveries renew the window, so each activity keeps one future reminder even after a long pause.
-  const extraDate = refreshed.some(occurrence => isUpcomingInWindow(occurrence, schedule))
+  const extraDate = occurrences.some(occurrence => isUpcomingInWindow(occurrence, schedule))
     ? null
     : schedule.findNextDate(activity, firstDateAfterWindow);
-  const retained = refreshed.filter(
+  const retained = occurrences.filter(
     ({ state, date }) => state !== 'scheduled' || date < firstDateAfterWindow || date === extraDate,
   );
-
-  const retainedDates = retained.map(occurrence => occurrence.date);
-  const created = windowDates
-    .concat(extraDate ?? [])
-    .filter(date => !retainedDates.includes(date))
-    .map(date => createOccurrence(activity, date, schedule))
-    .filter(occurrence => occurrence !== null);
-  return retained.concat(created);
+  return extraDate === null
+    ? retained
+    : addMissingOccurrences(retained, [extraDate], activity, schedule);
 }
 
 /**
