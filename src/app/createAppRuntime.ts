@@ -7,11 +7,13 @@ import { applyReminderAction } from '@/features/handle-reminder-action';
 import { createNotificationSync } from '@/features/sync-notifications';
 import { createWidgetContent, createWidgetUpdater } from '@/features/update-home-widget';
 import { selectLocale } from '@/shared/i18n';
+import { MINUTE_MS } from '@/shared/lib';
 import type {
   HomeWidgetContent,
   PlatformServices,
   RegionalSettings,
   ReminderActionEvent,
+  Unsubscribe,
 } from '@/shared/platform';
 
 /** The state of one process, shared by the UI and the background handlers. */
@@ -44,6 +46,7 @@ export function createAppRuntime(services: PlatformServices): AppRuntime {
     },
   });
   const updateChecker = createUpdateChecker(services, store);
+  let unsubscribeFromTicks: Unsubscribe | undefined;
 
   function getWidgetContent(): HomeWidgetContent {
     return createWidgetContent(
@@ -72,6 +75,14 @@ export function createAppRuntime(services: PlatformServices): AppRuntime {
     await updateChecker.checkIfDue();
   }
 
+  function handleUiStart(): Promise<void> {
+    // Midnight and the change to missed both fall on a whole minute. Android can create the UI
+    // more than once in a process, and both systems suspend the timer in the background.
+    unsubscribeFromTicks?.();
+    unsubscribeFromTicks = clock.subscribeToTicks(MINUTE_MS, () => store.rebuildWindow());
+    return handleForeground({ rescheduleAll: true });
+  }
+
   scheduler.onAction(handleAction);
   scheduler.onDelivery(() => store.rebuildWindow());
   lifecycle.onSystemEvent(() => store.rebuildWindow({ rescheduleAll: true }));
@@ -87,6 +98,6 @@ export function createAppRuntime(services: PlatformServices): AppRuntime {
     health,
     updateChecker,
     regionalSettings,
-    handleUiStart: () => handleForeground({ rescheduleAll: true }),
+    handleUiStart,
   };
 }

@@ -9,7 +9,7 @@ interface TickSubscription {
 }
 
 export class FakeClock implements Clock {
-  private readonly subscriptions = new Set<TickSubscription>();
+  readonly subscriptions = new Set<TickSubscription>();
 
   constructor(private readonly state: DeviceState) {}
 

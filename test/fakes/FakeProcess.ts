@@ -50,6 +50,7 @@ export class FakeProcess {
   async kill(): Promise<void> {
     await this.waitUntilIdle();
     this.runtime = null;
+    this.services.clock.subscriptions.clear();
     this.ui.setState({ runtime: null, isForeground: false });
   }
 
