@@ -30,39 +30,30 @@ export interface ParseFailure {
 
 export type ParseResult = { userData: UserData } | { failure: ParseFailure };
 
-const versionSchema = z.object({ schemaVersion: z.number() });
+/** What identifies a document as Nawa's, in any version. */
+const envelopeSchema = z.object({ schemaVersion: z.number(), activities: z.array(z.unknown()) });
 
-/** Reads only enough of each activity to name it in an error message. */
-const activityNamesSchema = z.object({
-  activities: z.array(
-    z.object({
-      category: activitySchema.shape.category.catch('other'),
-      customName: activitySchema.shape.customName.catch(null),
-    }),
-  ),
+/** Reads only enough of an activity to name it in an error message. */
+const activityNameSchema = z.object({
+  category: activitySchema.shape.category.catch('other'),
+  customName: activitySchema.shape.customName.catch(null),
 });
 
 function describeSchemaError(json: unknown, error: z.ZodError): ParseFailure {
-  const schemaVersion = versionSchema.safeParse(json).data?.schemaVersion;
-  if (schemaVersion !== undefined && schemaVersion > SCHEMA_VERSION) {
-    return { reason: 'newerVersion' };
-  }
-  const activities = activityNamesSchema.safeParse(json).data?.activities;
-  if (activities === undefined) {
+  const envelope = envelopeSchema.safeParse(json).data;
+  if (!envelope) {
     return { reason: 'notNawa' };
+  }
+  if (envelope.schemaVersion > SCHEMA_VERSION) {
+    return { reason: 'newerVersion' };
   }
   const path = error.issues[0]?.path ?? [];
   const [collection, index, ...fieldPath] = path;
-  if (collection === 'activities') {
-    return {
-      reason: 'invalidActivity',
-      activity: activities[Number(index)],
-      field: fieldPath.join('.'),
-    };
+  if (collection === 'activities' && fieldPath.length > 0) {
+    const activity = activityNameSchema.parse(envelope.activities[Number(index)]);
+    return { reason: 'invalidActivity', activity, field: fieldPath.join('.') };
   }
-  return schemaVersion === undefined
-    ? { reason: 'notNawa' }
-    : { reason: 'invalidField', field: path.join('.') };
+  return { reason: 'invalidField', field: path.join('.') };
 }
 
 function findRuleViolation({ activities, occurrences }: UserData): ParseFailure | null {
