@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { getActivityName, getIntentionText } from '@/entities/activity';
+import { getActivityName, getIntentionText, type Activity } from '@/entities/activity';
 import {
   findReminderAfterWindowMs,
   getFireAtMs,
@@ -10,7 +10,7 @@ import {
 } from '@/entities/occurrence';
 import { getOccurrenceActivity, type UserData } from '@/entities/user-data';
 import { getTranslator } from '@/shared/i18n';
-import { MINUTE_MS, toIsoString } from '@/shared/lib';
+import { memoizeByKey, MINUTE_MS, toIsoString } from '@/shared/lib';
 import type { ReminderRequest } from '@/shared/platform';
 
 /** Stays below the iOS limit of 64 pending requests. */
@@ -28,19 +28,22 @@ interface Input {
   needsRenewalNotice: boolean;
 }
 
-function createReminderRequest(
-  occurrence: Occurrence,
+function createReminderRequests(
+  occurrences: Occurrence[],
   userData: UserData,
   t: TFunction,
-): ReminderRequest {
-  const activity = getOccurrenceActivity(userData, occurrence);
-  return {
-    id: occurrence.notificationId ?? occurrence.id,
-    occurrenceId: occurrence.id,
+): ReminderRequest[] {
+  // Translation is the slowest step here, and the dates of an activity share its text.
+  const getText = memoizeByKey((activity: Activity) => ({
     title: getActivityName(activity, t),
     body: getIntentionText(activity, t),
+  }));
+  return occurrences.map(occurrence => ({
+    id: occurrence.notificationId ?? occurrence.id,
+    occurrenceId: occurrence.id,
+    ...getText(getOccurrenceActivity(userData, occurrence)),
     fireAt: toIsoString(getFireAtMs(occurrence)),
-  };
+  }));
 }
 
 function createNoticeRequest(
@@ -93,9 +96,7 @@ export function listExpectedRequests(input: Input): ReminderRequest[] {
 
   const requests = listTestRequests(input, t);
   const capacity = MAX_PENDING_COUNT - requests.length - (hasRenewalNotice ? 1 : 0);
-  for (const occurrence of undelivered.slice(0, capacity)) {
-    requests.push(createReminderRequest(occurrence, userData, t));
-  }
+  requests.push(...createReminderRequests(undelivered.slice(0, capacity), userData, t));
   if (hasRenewalNotice) {
     const firstOmittedMs = Math.min(
       findReminderAfterWindowMs(userData, nowMs, timeZone),

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { FadeIn, LayoutAnimationConfig } from 'react-native-reanimated';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 
 import { countDone, type Occurrence } from '@/entities/occurrence';
-import { ANIMATION_DURATION_MS, SPACE } from '@/shared/theme';
+import { SPACE } from '@/shared/theme';
 import { createStyles, Section, ThemedText } from '@/shared/ui';
 
 import { OccurrenceRow } from './OccurrenceRow';
@@ -45,9 +45,7 @@ export function OccurrenceList({ title, occurrences, hasMarkers, caption }: Prop
       <LayoutAnimationConfig skipEntering>
         <View>
           {occurrences.map(occurrence => (
-            <Animated.View key={occurrence.id} entering={FadeIn.duration(ANIMATION_DURATION_MS)}>
-              <OccurrenceRow occurrence={occurrence} />
-            </Animated.View>
+            <OccurrenceRow key={occurrence.id} occurrence={occurrence} />
           ))}
         </View>
       </LayoutAnimationConfig>

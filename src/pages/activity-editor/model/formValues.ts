@@ -12,6 +12,13 @@ const DEFAULT_TIME = '09:00';
 const DEFAULT_LEAD_MINUTES = 10;
 const MONDAY_TO_FRIDAY: Weekday[] = [1, 2, 3, 4, 5];
 
+export const SCHEDULE_FIELDS: (keyof FormValues)[] = [
+  'scheduleMode',
+  'sameTime',
+  'days',
+  'perDayTimes',
+];
+
 /** The form keeps the times of both schedule modes, so that switching modes loses nothing. */
 export interface FormValues extends ActivityDraft {
   customName: string;

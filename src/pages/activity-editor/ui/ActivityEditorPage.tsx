@@ -43,7 +43,7 @@ export function ActivityEditorPage({
 
   function saveAndLeave(leaveAction?: NavigationAction): Promise<void> {
     return runExclusively(async () => {
-      if (!(await saveChange(saveActivity(activityId, toActivityDraft(form.values))))) {
+      if (!(await saveChange(saveActivity(activityId, toActivityDraft(form.getValues()))))) {
         return;
       }
       haptics.playLightImpact();

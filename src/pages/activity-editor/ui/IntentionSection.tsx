@@ -6,7 +6,7 @@ import { getIntentionTemplate, MAX_INTENTION_LENGTH } from '@/entities/activity'
 import { Section, TextButton, TextField } from '@/shared/ui';
 
 import { editIntention } from '../model/formChanges';
-import type { ActivityForm } from '../model/useActivityForm';
+import { useFormValues, type ActivityForm } from '../model/useActivityForm';
 import { formatLength } from './formatLength';
 
 interface Props {
@@ -14,14 +14,12 @@ interface Props {
   onFocusChange(isFocused: boolean): void;
 }
 
-export function IntentionSection({
-  form: { values, problem, applyChanges },
-  onFocusChange,
-}: Props): ReactElement {
+export function IntentionSection({ form, onFocusChange }: Props): ReactElement {
   const { t } = useTranslation();
+  const values = useFormValues(form, ['category', 'intentionText', 'usesTemplate']);
 
   function setIntentionText(text: string): void {
-    applyChanges(editIntention(values, text, t));
+    form.applyChanges(editIntention(values, text, t));
   }
 
   return (
@@ -34,7 +32,7 @@ export function IntentionSection({
         value={values.intentionText}
         multiline
         hasPrompt
-        isInvalid={problem?.field === 'intentionText'}
+        isInvalid={form.problem?.field === 'intentionText'}
         onChangeText={setIntentionText}
         onFocusChange={onFocusChange}
       />

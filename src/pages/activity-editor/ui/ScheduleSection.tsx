@@ -18,21 +18,20 @@ import {
 } from '@/shared/ui';
 
 import { selectScheduleMode, setStartTime, toggleWeekday } from '../model/formChanges';
-import type { ActivityForm } from '../model/useActivityForm';
+import { SCHEDULE_FIELDS } from '../model/formValues';
+import { useFormValues, type ActivityForm } from '../model/useActivityForm';
 import { PixelTime } from './PixelTime';
 import { TimeForm } from './TimeForm';
 import { WeekdayTimeRow } from './WeekdayTimeRow';
 
 const TIME_FONT_SIZE = 24;
 
-export function ScheduleSection({
-  form: { values, applyChanges },
-}: {
-  form: ActivityForm;
-}): ReactElement {
+export function ScheduleSection({ form }: { form: ActivityForm }): ReactElement {
   const { t } = useTranslation();
   const { weekdays, formatWeekday, formatTime } = useLocalization();
   const styles = useStyles();
+  const { applyChanges } = form;
+  const values = useFormValues(form, SCHEDULE_FIELDS);
   // A null `weekday` edits the time of all days.
   const timeSheet = useOverlay<{ weekday: Weekday | null; time: LocalTime }>();
 

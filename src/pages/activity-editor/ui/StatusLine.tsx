@@ -9,7 +9,8 @@ import { countDaysBetween } from '@/shared/lib';
 import { ThemedText } from '@/shared/ui';
 
 import { findFirstReminder } from '../model/findFirstReminder';
-import type { ActivityForm } from '../model/useActivityForm';
+import { SCHEDULE_FIELDS } from '../model/formValues';
+import { useFormValues, type ActivityForm } from '../model/useActivityForm';
 
 /** Indexed by the number of days until the reminder. */
 const NEAR_REMINDER_KEYS = ['editor.firstReminderToday', 'editor.firstReminderTomorrow'] as const;
@@ -43,7 +44,8 @@ function FirstReminderLine({ form, activityId }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDay, formatTime } = useLocalization();
   const today = useToday();
-  const reminder = useUserDataState(state => findFirstReminder(state, activityId, form.values));
+  const values = useFormValues(form, [...SCHEDULE_FIELDS, 'leadMinutes']);
+  const reminder = useUserDataState(state => findFirstReminder(state, activityId, values));
   const text = reminder
     ? t(NEAR_REMINDER_KEYS[countDaysBetween(today, reminder.date)] ?? 'editor.firstReminderLater', {
         day: formatRelativeDay(reminder.date, today),
