@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACE } from '@/shared/theme';
 
@@ -18,9 +18,11 @@ export function AccessoryRow({
   minContentWidth = MIN_CONTENT_WIDTH,
   children,
 }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <View style={styles.row}>
-      <View style={[styles.content, { flexBasis: minContentWidth }]}>{children}</View>
+      <View style={[styles.content, { flexBasis: minContentWidth * fontScale }]}>{children}</View>
       {accessory}
     </View>
   );
