@@ -3,15 +3,14 @@ import './preview.css';
 
 import { createRoot } from 'react-dom/client';
 
-import { installBackButton } from '@test/fakes/backButton';
-
+import { doubleTextSize } from './doubleTextSize';
 import { ControlPanel } from './panel/ControlPanel';
 import { PhoneFrame } from './PhoneFrame';
 import { startPreviewDevice } from './startPreviewDevice';
 
-const pressBackButton = installBackButton();
 const device = await startPreviewDevice(location.search);
 window.fakeDevice = device;
+window.doubleTextSize = doubleTextSize;
 
 // A phone has its fonts from the first frame.
 await Promise.all([...document.fonts].map(font => font.load()));
@@ -19,6 +18,6 @@ await Promise.all([...document.fonts].map(font => font.load()));
 createRoot(document.body.appendChild(document.createElement('div'))).render(
   <div className="preview">
     <PhoneFrame device={device} />
-    <ControlPanel device={device} onBack={pressBackButton} />
+    <ControlPanel device={device} />
   </div>,
 );

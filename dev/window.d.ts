@@ -3,5 +3,6 @@ import type { FakeDevice } from '@test/fakes/FakeDevice';
 declare global {
   interface Window {
     fakeDevice: FakeDevice;
+    doubleTextSize(): void;
   }
 }

@@ -9,13 +9,7 @@ import { NotificationShade } from './NotificationShade';
 import { SystemControls } from './SystemControls';
 import { WidgetPreview } from './WidgetPreview';
 
-export function ControlPanel({
-  device,
-  onBack,
-}: {
-  device: FakeDevice;
-  onBack(): void;
-}): ReactElement {
+export function ControlPanel({ device }: { device: FakeDevice }): ReactElement {
   usePolling();
 
   return (
@@ -25,7 +19,7 @@ export function ControlPanel({
       <h2>Clock</h2>
       <ClockControls device={device} />
       <h2>Phone</h2>
-      <DeviceActions device={device} onBack={onBack} />
+      <DeviceActions device={device} />
       <h2>Permissions</h2>
       <SystemControls device={device} />
       <h2>Home widget</h2>

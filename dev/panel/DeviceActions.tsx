@@ -4,14 +4,9 @@ import type { FakeDevice } from '@test/fakes/FakeDevice';
 import { FAKE_APP_VERSION } from '@test/fakes/FakeVersionChecker';
 
 import { createSampleData } from '../sampleData';
+import { pressBackButton } from './pressBackButton';
 
-export function DeviceActions({
-  device,
-  onBack,
-}: {
-  device: FakeDevice;
-  onBack(): void;
-}): ReactElement {
+export function DeviceActions({ device }: { device: FakeDevice }): ReactElement {
   const { versionChecker } = device.services;
 
   function loadSampleData(): Promise<void> {
@@ -32,7 +27,7 @@ export function DeviceActions({
 
   return (
     <div className="controls">
-      <button onClick={onBack}>System back</button>
+      <button onClick={pressBackButton}>System back</button>
       <button onClick={() => device.killApp()}>Kill app</button>
       <button onClick={() => device.rebootDevice()}>Reboot</button>
       <button onClick={loadSampleData}>Load sample data</button>

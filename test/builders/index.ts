@@ -1,3 +1,4 @@
 export * from './addHistory';
+export * from './buildBenchmarkData';
 export * from './buildDailyActivities';
 export * from './buildUserData';
