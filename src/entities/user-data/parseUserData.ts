@@ -31,7 +31,10 @@ export interface ParseFailure {
 export type ParseResult = { userData: UserData } | { failure: ParseFailure };
 
 /** What identifies a document as Nawa's, in any version. */
-const envelopeSchema = z.object({ schemaVersion: z.number(), activities: z.array(z.unknown()) });
+const envelopeSchema = z.object({
+  schemaVersion: z.number().or(z.string()).nullable(),
+  activities: z.array(z.unknown()),
+});
 
 /** Reads only enough of an activity to name it in an error message. */
 const activityNameSchema = z.object({
@@ -44,7 +47,7 @@ function describeSchemaError(json: unknown, error: z.ZodError): ParseFailure {
   if (!envelope) {
     return { reason: 'notNawa' };
   }
-  if (envelope.schemaVersion > SCHEMA_VERSION) {
+  if (Number(envelope.schemaVersion) > SCHEMA_VERSION) {
     return { reason: 'newerVersion' };
   }
   const path = error.issues[0]?.path ?? [];

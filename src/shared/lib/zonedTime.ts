@@ -1,9 +1,9 @@
 import { memoizeByKey } from './collections';
 import { DAY_MS, HOUR_MS, HOURS_PER_DAY, MINUTE_MS } from './duration';
 import { toUtcDate, type LocalDate } from './localDate';
-import { createTime, parseTime, type LocalTime } from './localTime';
+import { createTime, HOURS_PER_HALF_DAY, parseTime, type LocalTime } from './localTime';
 
-const WALL_CLOCK_PATTERN = /(\d+)\D+(\d+)\D+(\d+)\D+(\d+)\D+(\d+)/;
+const WALL_CLOCK_PATTERN = /(\d+)\D+(\d+)\D+(\d+)\D+(\d+)\D+(\d+)\s*([AP]M)?/;
 
 // Constructing a formatter crosses JNI and scans the zone list on Android.
 const getFormatter = memoizeByKey(
@@ -20,6 +20,14 @@ const getFormatter = memoizeByKey(
     }),
 );
 
+/** On iOS the phone's clock format can override `hour12`, and ICU may write midnight as hour 24. */
+function toHourOfDay(hour: number, dayPeriod: string | undefined): number {
+  if (dayPeriod === undefined) {
+    return hour % HOURS_PER_DAY;
+  }
+  return (hour % HOURS_PER_HALF_DAY) + (dayPeriod === 'PM' ? HOURS_PER_HALF_DAY : 0);
+}
+
 /**
  * Returns the wall-clock minute of `instantMs` in `timeZone`, encoded as UTC milliseconds.
  * It parses `format()` because Hermes on iOS has defects in `formatToParts` and offset names.
@@ -30,9 +38,8 @@ function getWallClockMs(instantMs: number, timeZone: string): number {
   if (!match) {
     throw new Error(`Cannot parse Intl output "${text}" for timeZone ${timeZone}`);
   }
-  const [, month, day, year, hour, minute] = match;
-  // Some ICU versions format midnight as hour 24.
-  const hourOfDay = Number(hour) % HOURS_PER_DAY;
+  const [, month, day, year, hour, minute, dayPeriod] = match;
+  const hourOfDay = toHourOfDay(Number(hour), dayPeriod);
   return Date.UTC(Number(year), Number(month) - 1, Number(day), hourOfDay, Number(minute));
 }
 

@@ -53,6 +53,7 @@ it.each([
   ['invalidActivity', 'intentionText', json => (json.activities[0].intentionText = ' ')],
   ['invalidActivity', 'perDayTimes', json => (json.activities[1].perDayTimes = {})],
   ['invalidField', 'activities.1', json => (json.activities[1] = null)],
+  ['invalidField', 'schemaVersion', json => (json.schemaVersion = '1')],
   ['invalidField', 'settings.locale', json => (json.settings.locale = 'xx')],
   ['invalidField', 'occurrences.0.date', json => (json.occurrences[0].date = '2027-02-30')],
   [

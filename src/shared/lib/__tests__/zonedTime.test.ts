@@ -62,3 +62,14 @@ it('converts a wall clock around a transition to the same instant as Temporal', 
     OPTIONS,
   );
 });
+
+it.each([
+  ['1/11/2027, 24:05', '00:05'],
+  ['1/11/2027, 12:05\u202FAM', '00:05'],
+  ['1/11/2027, 12:05 PM', '12:05'],
+  ['1/11/2027, 9:30\u202FPM', '21:30'],
+])('reads the Intl output %s as %s', (output, time) => {
+  jest.spyOn(Intl.DateTimeFormat.prototype, 'format', 'get').mockReturnValueOnce(() => output);
+
+  expect(toWallClock(0, 'UTC')).toEqual({ date: '2027-01-11', time });
+});

@@ -47,7 +47,6 @@ const useStyles = createStyles(colors => ({
   text: {
     color: colors.foreground,
     fontFamily: PIXEL_FONT,
-    fontVariant: ['no-common-ligatures'],
     writingDirection: 'ltr',
   },
   frame: { flex: 1, alignItems: 'flex-start' },
