@@ -8,6 +8,7 @@ export const todayStates: States = {
   today: app => app.open(),
   'today-12-hour': app => app.open({ data: 'sample', clock: '12' }),
   'today-no-activities': app => app.open({ data: 'empty' }),
+  'today-no-activities-long-verse': app => app.open({ data: 'empty', now: '2027-01-08T15:37Z' }),
   'today-nothing-planned': app => app.openWith([buildActivity({ days: [1] })]),
   'today-all-disabled': app => app.openWith([buildActivity({ enabled: false })]),
   'today-paused': app => app.openWith([SLEEP], { pausedUntil: '2027-05-11' }),

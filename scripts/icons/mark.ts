@@ -23,7 +23,7 @@ export async function traceMark(imagePath: string): Promise<string> {
 }
 
 /** A mark of `markSize` centred on a square of `canvasSize`. */
-export interface MarkImage {
+interface MarkImage {
   pathData: string;
   canvasSize: number;
   markSize: number;

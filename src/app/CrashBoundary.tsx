@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '@/shared/feedback';
 import type { Logger } from '@/shared/platform';
-import { EmptyState, ScrollContent } from '@/shared/ui';
+import { EmptyState, RaisedButton, ScrollContent } from '@/shared/ui';
 
 function CrashScreen({ onRetry }: { onRetry(): void }): ReactElement {
   const { t } = useTranslation();
@@ -11,11 +11,9 @@ function CrashScreen({ onRetry }: { onRetry(): void }): ReactElement {
 
   return (
     <ScrollContent>
-      <EmptyState
-        title={t('crash.title')}
-        body={t('crash.body')}
-        action={{ label: t('common.tryAgain'), onPress: onRetry }}
-      />
+      <EmptyState title={t('crash.title')} body={t('crash.body')}>
+        <RaisedButton label={t('common.tryAgain')} onPress={onRetry} />
+      </EmptyState>
     </ScrollContent>
   );
 }

@@ -29,7 +29,7 @@ export function buildDailyActivity(overrides: Partial<Activity> = {}): Activity 
   return buildActivity({ days: [...WEEKDAYS], ...overrides });
 }
 
-export interface UserDataOptions {
+interface UserDataOptions {
   activities?: Activity[];
   occurrences?: Occurrence[];
   settings?: Partial<Settings>;

@@ -20,5 +20,6 @@ it('shows the adjusted date on Today', async () => {
   await pressSystemBack();
   await pressControl('Today', 'tab');
 
-  expect(screen.getByText('Tuesday, 9 February 2027 · 1 Ramadan 1448')).toBeOnTheScreen();
+  expect(screen.getByText('Tuesday, 9 February 2027 ·')).toBeOnTheScreen();
+  expect(screen.getByText('1 Ramadan 1448')).toBeOnTheScreen();
 });

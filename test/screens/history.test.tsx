@@ -4,7 +4,7 @@ import { buildDailyActivity } from '../builders';
 import { getControl, pressControl, renderApp, runAndSettle } from '../support/renderApp';
 import { pressLastNotification } from '../support/startDevice';
 
-/** Lives through `dayCount` days from 11 January, with Done pressed on all but every fourth. */
+/** Simulates `dayCount` days from 11 January, with Done pressed on all but every fourth. */
 async function openHistoryAfter(dayCount) {
   const device = await renderApp({ activities: [buildDailyActivity()] });
   await runAndSettle(async () => {

@@ -92,11 +92,13 @@ it('changes both dates and the verse at midnight while open', async () => {
     now: '2027-01-08T23:59:30Z',
     activities: [buildDailyActivity()],
   });
-  expect(screen.getByText('Friday, 8 January 2027 · 30 Rajab 1448')).toBeOnTheScreen();
+  expect(screen.getByText('Friday, 8 January 2027 ·')).toBeOnTheScreen();
+  expect(screen.getByText('30 Rajab 1448')).toBeOnTheScreen();
 
   await runAndSettle(() => device.advanceClockTo('2027-01-09T00:00Z'));
 
-  expect(screen.getByText('Saturday, 9 January 2027 · 1 Sha’ban 1448')).toBeOnTheScreen();
+  expect(screen.getByText('Saturday, 9 January 2027 ·')).toBeOnTheScreen();
+  expect(screen.getByText('1 Sha’ban 1448')).toBeOnTheScreen();
   expect(screen.getByText('AN-NISA · 4:58')).toBeOnTheScreen();
 });
 

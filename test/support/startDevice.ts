@@ -30,7 +30,7 @@ export async function updateUserData(device, updater) {
 }
 
 /** Shortens `2027-01-11T08:50:00.000Z` to `2027-01-11T08:50Z`, and keeps non-zero seconds. */
-export function shortenInstant(instant) {
+function shortenInstant(instant) {
   return instant.replace(/(:00)?\.000Z$/, 'Z');
 }
 

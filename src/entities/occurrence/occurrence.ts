@@ -18,7 +18,6 @@ export const occurrenceSchema = z.object({
 });
 
 export type Occurrence = z.infer<typeof occurrenceSchema>;
-export type OccurrenceState = Occurrence['state'];
 
 export function createOccurrenceId(activityId: string, date: LocalDate): string {
   return `${activityId}:${date}`;

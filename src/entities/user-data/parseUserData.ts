@@ -28,7 +28,7 @@ export interface ParseFailure {
   limit?: number;
 }
 
-export type ParseResult = { userData: UserData } | { failure: ParseFailure };
+type ParseResult = { userData: UserData } | { failure: ParseFailure };
 
 /** What identifies a document as Nawa's, in any version. */
 const envelopeSchema = z.object({

@@ -5,7 +5,7 @@ import verses from './data/verses.json';
 
 const EPOCH_DATE = '2000-01-01';
 
-export interface Verse {
+interface Verse {
   surah: number;
   ayah: number;
   arabic: string;

@@ -1,2 +1,2 @@
 export { ADD_BUTTON_CLEARANCE, AddActivityButton } from './AddActivityButton';
-export { NoActivitiesState } from './NoActivitiesState';
+export { AddFirstActivityButton, NoActivitiesState } from './NoActivitiesState';

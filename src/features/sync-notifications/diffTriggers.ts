@@ -12,7 +12,7 @@ interface Input {
   notificationsAllowed: boolean;
 }
 
-export interface TriggerChanges {
+interface TriggerChanges {
   idsToCancel: string[];
   requestsToSchedule: ReminderRequest[];
 }

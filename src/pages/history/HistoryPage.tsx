@@ -54,7 +54,6 @@ export function HistoryPage(): ReactElement {
 const styles = StyleSheet.create({
   total: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACE.md,
     paddingTop: SPACE.sm,

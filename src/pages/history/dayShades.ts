@@ -8,7 +8,7 @@ interface Shade {
 }
 
 /** The steps skip mid-tones, on which neither theme colour reaches a contrast of 4.5:1. */
-export const DAY_SHADES = {
+const DAY_SHADES = {
   nothingPlanned: { fill: 'fillLight', text: 'textSecondary' },
   noneDone: { fill: 'fillMedium', text: 'foreground' },
   someDone: { fill: 'fillStrong', text: 'foreground' },

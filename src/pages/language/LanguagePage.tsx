@@ -10,10 +10,10 @@ export function LanguagePage(): ReactElement {
   return (
     <Page header={<TitleBar title={t('settings.language')} hasBackButton />}>
       <ScrollContent>
-        <LanguageSelector />
         <ThemedText variant="detail" color="textSecondary">
           {t('settings.languageNote')}
         </ThemedText>
+        <LanguageSelector />
       </ScrollContent>
     </Page>
   );

@@ -24,12 +24,13 @@ interface CheckRowProps {
   color?: ColorToken;
   title: string;
   detail: string;
-  accessory: ReactNode;
+  /** A row without it shows a check mark. */
+  fixButton?: ReactNode;
 }
 
-function CheckRow({ icon, color, title, detail, accessory }: CheckRowProps): ReactElement {
+function CheckRow({ icon, color, title, detail, fixButton }: CheckRowProps): ReactElement {
   return (
-    <AccessoryRow accessory={accessory}>
+    <AccessoryRow accessory={fixButton}>
       <View accessible style={styles.row}>
         <GlyphBadge name={icon} color={color} />
         <View style={styles.texts}>
@@ -40,6 +41,7 @@ function CheckRow({ icon, color, title, detail, accessory }: CheckRowProps): Rea
             {detail}
           </ThemedText>
         </View>
+        {!fixButton && <Glyph name="check" />}
       </View>
     </AccessoryRow>
   );
@@ -60,7 +62,7 @@ export function CheckList({ problems }: { problems: HealthProblem[] }): ReactEle
           color="error"
           title={t(`health.problem.${problem}`)}
           detail={t(`health.advice.${problem}`)}
-          accessory={<FixChip target={problem} problemName={t(`health.problem.${problem}`)} />}
+          fixButton={<FixChip target={problem} problemName={t(`health.problem.${problem}`)} />}
         />
       ))}
       {passedChecks.map(check => (
@@ -69,7 +71,6 @@ export function CheckList({ problems }: { problems: HealthProblem[] }): ReactEle
           icon={CHECK_ICONS[check]}
           title={t(`health.check.${check}`)}
           detail={t(`health.passed.${check}`)}
-          accessory={<Glyph name="check" />}
         />
       ))}
       {vendor && (
@@ -77,7 +78,7 @@ export function CheckList({ problems }: { problems: HealthProblem[] }): ReactEle
           icon="smartphone"
           title={t('health.vendorTitle', { vendor })}
           detail={t('health.vendorBody')}
-          accessory={
+          fixButton={
             <FixChip target="vendorPower" problemName={t('health.vendorTitle', { vendor })} />
           }
         />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useSettings, useToday } from '@/entities/user-data';
 import { useLocalization } from '@/shared/i18n';
@@ -14,12 +14,15 @@ export function DateLine(): ReactElement {
   const hijriDate = formatHijriDate(today, hijriOffsetDays, 'hijriDate');
 
   return (
-    <ThemedText variant="detail" color="textSecondary" style={styles.line}>
-      {`${gregorianDate} · ${hijriDate.replaceAll(' ', '\u00A0')}`}
-    </ThemedText>
+    <View accessible style={styles.line}>
+      <ThemedText variant="detail" color="textSecondary">{`${gregorianDate} ·`}</ThemedText>
+      <ThemedText variant="detail" color="textSecondary">
+        {hijriDate}
+      </ThemedText>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexShrink: 0, marginBottom: -SPACE.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm, marginBottom: -SPACE.xs },
 });

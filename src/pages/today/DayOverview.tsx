@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LayoutRectangle } from 'react-native';
 
 import {
   findNextOccurrence,
@@ -12,7 +13,7 @@ import {
 import { useActivities, useUserDataState } from '@/entities/user-data';
 import { PauseNotice, usePause } from '@/features/pause-reminders';
 import { useStackNavigation } from '@/shared/navigation';
-import { EmptyState } from '@/shared/ui';
+import { EmptyState, RaisedButton } from '@/shared/ui';
 import { OccurrenceList } from '@/widgets/occurrence-list';
 
 import { DueCard } from './DueCard';
@@ -25,7 +26,11 @@ function getDayCaption(occurrences: Occurrence[], t: TFunction): string | undefi
   return occurrences.some(isOccurrenceOpen) ? undefined : t('today.finished');
 }
 
-export function DayOverview(): ReactElement {
+interface Props {
+  onDueCardLayout(layout: LayoutRectangle | null): void;
+}
+
+export function DayOverview({ onDueCardLayout }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const activities = useActivities();
@@ -45,18 +50,16 @@ export function DayOverview(): ReactElement {
   return (
     <>
       <PauseNotice />
-      {due.length > 0 && <DueCard occurrences={due} />}
+      {due.length > 0 && <DueCard occurrences={due} onLayoutChange={onDueCardLayout} />}
       {next && <NextReminderCard occurrence={next} isCompact={due.length > 0} />}
       {!hasEnabledActivity && (
-        <EmptyState
-          title={t('today.allOffTitle')}
-          body={t('today.allOffBody')}
-          action={{
-            variant: 'secondary',
-            label: t('today.openActivities'),
-            onPress: () => navigation.navigate('Tabs', { screen: 'Activities' }),
-          }}
-        />
+        <EmptyState title={t('today.allOffTitle')} body={t('today.allOffBody')}>
+          <RaisedButton
+            variant="secondary"
+            label={t('today.openActivities')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Activities' })}
+          />
+        </EmptyState>
       )}
       {showsDayList && (
         <OccurrenceList

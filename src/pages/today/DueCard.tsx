@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 
 import { getIntentionText } from '@/entities/activity';
 import type { Occurrence } from '@/entities/occurrence';
@@ -40,13 +40,23 @@ function DueReminder({ occurrence }: { occurrence: Occurrence }): ReactElement |
   );
 }
 
-export function DueCard({ occurrences }: { occurrences: Occurrence[] }): ReactElement {
+interface Props {
+  occurrences: Occurrence[];
+  /** Receives null when the card is removed. */
+  onLayoutChange(layout: LayoutRectangle | null): void;
+}
+
+export function DueCard({ occurrences, onLayoutChange }: Props): ReactElement {
+  useEffect(() => () => onLayoutChange(null), [onLayoutChange]);
+
   return (
-    <Card isRaised style={styles.card}>
-      {occurrences.map(occurrence => (
-        <DueReminder key={occurrence.id} occurrence={occurrence} />
-      ))}
-    </Card>
+    <View onLayout={event => onLayoutChange(event.nativeEvent.layout)}>
+      <Card isRaised style={styles.card}>
+        {occurrences.map(occurrence => (
+          <DueReminder key={occurrence.id} occurrence={occurrence} />
+        ))}
+      </Card>
+    </View>
   );
 }
 

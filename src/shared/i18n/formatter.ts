@@ -16,7 +16,7 @@ import { toHijriDate, type MonthNumber } from './hijriDate';
 import { LOCALE_INFO, type Locale } from './locales';
 import { getTranslator } from './translator';
 
-export interface TimeParts {
+interface TimeParts {
   digits: string;
   /** Null on a 24-hour clock. */
   dayPeriod: string | null;

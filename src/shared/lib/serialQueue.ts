@@ -1,4 +1,4 @@
-export interface SerialQueue {
+interface SerialQueue {
   /** Runs `task` after every earlier task has settled. A rejection reaches only this caller. */
   enqueue<Result>(task: () => Promise<Result>): Promise<Result>;
   /** Resolves when every task enqueued so far has settled. */

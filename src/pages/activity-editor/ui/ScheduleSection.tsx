@@ -28,7 +28,7 @@ const TIME_FONT_SIZE = 24;
 
 export function ScheduleSection({ form }: { form: ActivityForm }): ReactElement {
   const { t } = useTranslation();
-  const { weekdays, formatWeekday, formatTime } = useLocalization();
+  const { script, weekdays, formatWeekday, formatTime } = useLocalization();
   const styles = useStyles();
   const { applyChanges } = form;
   const values = useFormValues(form, SCHEDULE_FIELDS);
@@ -65,7 +65,8 @@ export function ScheduleSection({ form }: { form: ActivityForm }): ReactElement 
           </PressableArea>
           <ChipGrid
             role="checkbox"
-            columnCount={weekdays.length}
+            // Arabic and Urdu do not abbreviate weekdays, so their names take two rows.
+            columnCount={script === 'arabic' ? Math.ceil(weekdays.length / 2) : weekdays.length}
             gap={SPACE.xs}
             chips={weekdays.map(weekday => ({
               text: t(`calendar.weekdayNarrow.${weekday}`),

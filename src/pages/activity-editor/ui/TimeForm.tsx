@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/shared/feedback';
@@ -41,7 +41,8 @@ interface Props {
 export function TimeForm({ initialTime, onConfirm, onCancel }: Props): ReactElement {
   const { t } = useTranslation();
   const { uses24HourClock, formatTime } = useLocalization();
-  const isNarrow = useSafeAreaFrame().width < MIN_REGULAR_WIDTH || !uses24HourClock;
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useSafeAreaFrame().width / fontScale < MIN_REGULAR_WIDTH || !uses24HourClock;
   const [time, setTime] = useState(initialTime);
   useAnnouncement(time === initialTime ? null : formatTime(time));
 

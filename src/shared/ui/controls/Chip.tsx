@@ -82,7 +82,7 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.xs,
-    paddingHorizontal: SPACE.xs,
+    paddingHorizontal: SPACE.xs / 2,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.control,
     backgroundColor: colors.fillLight,

@@ -4,7 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { RADIUS, TOUCH_TARGET_SIZE, useActiveTheme } from '@/shared/theme';
 
-export interface PressableAreaProps extends AccessibilityProps {
+interface PressableAreaProps extends AccessibilityProps {
   /** The accessible name. */
   label: string;
   onPress(): void;

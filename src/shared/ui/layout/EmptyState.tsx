@@ -1,9 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/shared/theme';
 
-import { RaisedButton, type RaisedButtonProps } from '../controls/RaisedButton';
 import { Artwork } from '../graphics/Artwork';
 import { ThemedText } from '../text/ThemedText';
 
@@ -13,13 +12,15 @@ const MIN_BUTTON_WIDTH = 184;
 interface Props {
   title: string;
   body: string;
-  action?: RaisedButtonProps;
+  hasIllustration?: boolean;
+  /** The button for the next step. */
+  children?: ReactNode;
 }
 
-export function EmptyState({ title, body, action }: Props): ReactElement {
+export function EmptyState({ title, body, hasIllustration = true, children }: Props): ReactElement {
   return (
     <View style={styles.container}>
-      <Artwork kind="illustration" height={ILLUSTRATION_HEIGHT} />
+      {hasIllustration && <Artwork kind="illustration" height={ILLUSTRATION_HEIGHT} />}
       <View style={styles.texts}>
         <ThemedText role="heading" variant="heading" isCentered>
           {title}
@@ -28,11 +29,7 @@ export function EmptyState({ title, body, action }: Props): ReactElement {
           {body}
         </ThemedText>
       </View>
-      {action && (
-        <View style={styles.action}>
-          <RaisedButton {...action} />
-        </View>
-      )}
+      {children && <View style={styles.action}>{children}</View>}
     </View>
   );
 }

@@ -32,7 +32,11 @@ export function Dialog({ overlay, title, body, confirmButton, children }: Props)
 
   return (
     <ModalLayer overlay={overlay} title={title} placement="center" maxWidth={MAX_WIDTH}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.margins}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.margins}
+      >
         <Card isRaised style={styles.card}>
           <View style={styles.texts}>
             <ThemedText role="heading" variant="heading" isCentered>
@@ -62,6 +66,8 @@ export function Dialog({ overlay, title, body, confirmButton, children }: Props)
 }
 
 const styles = StyleSheet.create({
+  // Yoga would otherwise stretch the scroll view to the maximum height of its parent.
+  scrollView: { flexGrow: 0 },
   margins: { padding: SPACE.md },
   card: { gap: SPACE.xl, paddingVertical: SPACE.xl },
   texts: { gap: SPACE.sm },

@@ -34,6 +34,7 @@ export function Sheet({ overlay, title, isTitleHidden, body, children }: Props):
       <Animated.View entering={SlideInDown.duration(ANIMATION_DURATION_MS)} style={styles.sheet}>
         <ScrollView
           alwaysBounceVertical={false}
+          style={styles.scrollView}
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}
         >
           {!isTitleHidden && (
@@ -66,6 +67,8 @@ const useStyles = createStyles(colors => ({
     borderTopEndRadius: RADIUS.sheet,
     backgroundColor: colors.background,
   },
+  // Yoga would otherwise stretch the scroll view to the maximum height of its parent.
+  scrollView: { flexGrow: 0 },
   content: { gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xxl },
   texts: { gap: SPACE.sm },
 }));
