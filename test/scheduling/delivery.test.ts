@@ -231,3 +231,18 @@ describe('after a language switch', () => {
     });
   });
 });
+
+it('does not repeat a reminder that fires during a rebuild', async () => {
+  const device = await startDevice({ now: '2027-01-11T08:49:59Z', activities: [buildActivity()] });
+  const { scheduler } = device.services;
+  jest.spyOn(scheduler, 'listPending').mockImplementationOnce(() => {
+    device.state.nowMs = Date.parse('2027-01-11T08:50Z');
+    scheduler.fireAlarm(scheduler.findNextAlarm());
+    return scheduler.listPending();
+  });
+
+  await device.runWidgetTimer();
+  await device.advanceClockTo('2027-01-11T09:00Z');
+
+  expect(listDeliveryTimes(device)).toEqual(['2027-01-11T08:50Z']);
+});
