@@ -6,16 +6,17 @@ import type { AppLifecycle } from '@/shared/platform';
 /** Must equal `TASK_KEY` in `RescheduleWorker.kt`. */
 const RESCHEDULE_TASK_KEY = 'NawaReschedule';
 
-interface NativeLifecycle extends AppLifecycle {
+/** notifee has one event stream, so the scheduler emits these lifecycle events too. */
+export interface LifecycleEvents {
   emitOpenToday(): void;
   emitSystemEvent(): Promise<void>;
 }
 
-export function createLifecycle(): NativeLifecycle {
+export function createLifecycle(): AppLifecycle & LifecycleEvents {
   const openTodayListeners = new Set<() => void>();
   let systemEventHandler: (() => Promise<void>) | undefined;
 
-  const lifecycle: NativeLifecycle = {
+  const lifecycle: AppLifecycle & LifecycleEvents = {
     onResume(handler) {
       AppState.addEventListener('change', state => state === 'active' && handler());
     },

@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import { instantSchema, localDateSchema, MINUTE_MS, type LocalDate } from '@/shared/lib';
 
 /** How long an unanswered reminder stays valid after its `startAt` or `snoozeUntil`. */
-export const RESPONSE_TIMEOUT_MS = 60 * MINUTE_MS;
+const RESPONSE_TIMEOUT_MS = 60 * MINUTE_MS;
 
 export const occurrenceSchema = z.object({
   id: z.string().min(1),
@@ -31,4 +31,9 @@ export function isOccurrenceOpen(occurrence: Occurrence): boolean {
 /** Returns the instant of the latest notification of `occurrence`: its snooze, or its reminder. */
 export function getFireAtMs(occurrence: Occurrence): number {
   return Date.parse(occurrence.snoozeUntil ?? occurrence.remindAt);
+}
+
+/** Returns true when `nowMs` is at least `RESPONSE_TIMEOUT_MS` after `instant`. */
+export function hasResponseTimedOut(instant: string, nowMs: number): boolean {
+  return nowMs >= Date.parse(instant) + RESPONSE_TIMEOUT_MS;
 }

@@ -1,18 +1,14 @@
 import { MINUTE_MS, toIsoString } from '@/shared/lib';
 
-import { isOccurrenceOpen, RESPONSE_TIMEOUT_MS, type Occurrence } from './occurrence';
+import { hasResponseTimedOut, isOccurrenceOpen, type Occurrence } from './occurrence';
 
 // Every function returns `occurrence` itself when nothing changes, so that callers can detect a
 // change by reference.
 
 const SNOOZE_DURATION_MS = 5 * MINUTE_MS;
 
-function hasTimedOut(instant: string, nowMs: number): boolean {
-  return nowMs >= Date.parse(instant) + RESPONSE_TIMEOUT_MS;
-}
-
 function hasOutstandingSnooze({ state, snoozeUntil }: Occurrence, nowMs: number): boolean {
-  return state !== 'done' && snoozeUntil !== null && !hasTimedOut(snoozeUntil, nowMs);
+  return state !== 'done' && snoozeUntil !== null && !hasResponseTimedOut(snoozeUntil, nowMs);
 }
 
 export function completeOccurrence(occurrence: Occurrence): Occurrence {
@@ -39,7 +35,7 @@ export function snoozeOccurrence(occurrence: Occurrence, nowMs: number): Occurre
 
 /** Marks an open occurrence as missed after `RESPONSE_TIMEOUT_MS`. Its snooze stays outstanding. */
 export function expireOccurrence(occurrence: Occurrence, nowMs: number): Occurrence {
-  return isOccurrenceOpen(occurrence) && hasTimedOut(occurrence.startAt, nowMs)
+  return isOccurrenceOpen(occurrence) && hasResponseTimedOut(occurrence.startAt, nowMs)
     ? { ...occurrence, state: 'missed' }
     : occurrence;
 }

@@ -4,8 +4,8 @@ import { getActivityName, getIntentionText, type Activity } from '@/entities/act
 import {
   findReminderAfterWindowMs,
   getFireAtMs,
+  hasResponseTimedOut,
   listNotifiable,
-  RESPONSE_TIMEOUT_MS,
   type Occurrence,
 } from '@/entities/occurrence';
 import { getOccurrenceActivity, type UserData } from '@/entities/user-data';
@@ -69,10 +69,8 @@ function listTestRequests(
     return [createNoticeRequest(TEST_REMINDER_ID, nowMs + MINUTE_MS, t)];
   }
   return pending
-    .filter(request => request.id === TEST_REMINDER_ID)
-    .map(request => Date.parse(request.fireAt))
-    .filter(fireAtMs => nowMs < fireAtMs + RESPONSE_TIMEOUT_MS)
-    .map(fireAtMs => createNoticeRequest(TEST_REMINDER_ID, fireAtMs, t));
+    .filter(({ id, fireAt }) => id === TEST_REMINDER_ID && !hasResponseTimedOut(fireAt, nowMs))
+    .map(({ fireAt }) => createNoticeRequest(TEST_REMINDER_ID, Date.parse(fireAt), t));
 }
 
 /** Returns snoozes, then reminders, each earliest first. A past one without a trigger was delivered. */

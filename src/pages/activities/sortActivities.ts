@@ -7,5 +7,8 @@ function getSortKey(activity: Activity): string {
 
 /** Orders by earliest start time. The order does not depend on the array, so Undo restores it. */
 export function sortActivities(activities: Activity[]): Activity[] {
-  return [...activities].sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+  return activities
+    .map(activity => ({ activity, sortKey: getSortKey(activity) }))
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .map(entry => entry.activity);
 }

@@ -21,7 +21,7 @@ interface Props {
 
 export function NextReminderCard({ occurrence, isCompact }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const { capitalizeText, formatRelativeDay } = useLocalization();
+  const { capitalizeText, formatRelativeDay, formatTime } = useLocalization();
   const formatInstant = useInstantFormatter();
   const today = useToday();
   const timeZone = useUserDataState(state => state.timeZone);
@@ -31,9 +31,9 @@ export function NextReminderCard({ occurrence, isCompact }: Props): ReactElement
   }
 
   const fireAtMs = getFireAtMs(occurrence);
-  const fireDate = toWallClock(fireAtMs, timeZone).date;
+  const { date: fireDate, time: fireTime } = toWallClock(fireAtMs, timeZone);
   const day = capitalizeText(formatRelativeDay(fireDate, today));
-  const time = formatInstant(fireAtMs);
+  const time = formatTime(fireTime);
   const intention = getIntentionText(activity, t);
   const countdown = (
     <Countdown

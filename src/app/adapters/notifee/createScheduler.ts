@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import type { NotificationLabels, ReminderActionEvent, ReminderScheduler } from '@/shared/platform';
 
+import type { LifecycleEvents } from '../createLifecycle';
 import {
   ACTION_IDS,
   CATEGORY_ID,
@@ -12,12 +13,6 @@ import {
   readRequest,
 } from './notificationPayload';
 import { allowsExactAlarms } from './systemSettings';
-
-/** notifee has one event stream, which also carries these lifecycle events. */
-interface LifecycleEvents {
-  emitOpenToday(): void;
-  emitSystemEvent(): Promise<void>;
-}
 
 export function createScheduler(lifecycleEvents: LifecycleEvents): ReminderScheduler {
   let currentLabels: NotificationLabels | undefined;

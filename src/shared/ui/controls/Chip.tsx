@@ -27,7 +27,7 @@ export interface ChipProps {
   variant?: TypographyVariant;
   script?: Script;
   direction?: Direction;
-  /** Set by `ChipGrid`, whose cells include the gap in the touch target. */
+  /** Sizes the touch target from outside; the chip then drops its own side padding. */
   cellStyle?: StyleProp<ViewStyle>;
   onPress(): void;
 }
