@@ -4,10 +4,10 @@ const POLLING_INTERVAL_MS = 100;
 
 /** Re-renders the caller at a fixed interval, because the device state is mutable plain data. */
 export function usePolling(): void {
-  const [, countPoll] = useReducer((pollCount: number) => pollCount + 1, 0);
+  const [, incrementPollCount] = useReducer((pollCount: number) => pollCount + 1, 0);
 
   useEffect(() => {
-    const intervalId = setInterval(countPoll, POLLING_INTERVAL_MS);
+    const intervalId = setInterval(incrementPollCount, POLLING_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }, []);
 }

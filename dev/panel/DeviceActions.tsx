@@ -16,7 +16,7 @@ export function DeviceActions({ device }: { device: FakeDevice }): ReactElement 
 
   async function offerUpdate(): Promise<void> {
     versionChecker.release.version = '1.1.0';
-    await device.process.ui.getState().runtime?.updateChecker.checkNow();
+    await device.process.ui.getState().runtime?.updateChecker.checkVersion();
   }
 
   async function resetDevice(): Promise<void> {

@@ -4,10 +4,10 @@ import { expect, test } from '../support/fixtures';
 
 test('a downloaded export restores a new install', async ({ app, page }) => {
   await app.open();
-  await app.press('Settings', 'tab');
-  await app.press('Export data');
+  await app.pressControl('Settings', 'tab');
+  await app.pressControl('Export data');
   const download = page.waitForEvent('download');
-  await app.press('Save to a file');
+  await app.pressControl('Save to a file');
   const content = readFileSync(await (await download).path());
 
   await app.open({});

@@ -9,11 +9,11 @@ test('a reminder is delivered, snoozed, done, and still done after a reload', as
   const shade = page.getByRole('region', { name: 'Notification shade' });
   const jumpButton = page.getByRole('button', { name: 'Jump to next reminder' });
   await page.goto('/');
-  await app.press('Continue');
-  await app.press('Continue');
-  await app.press('Allow notifications');
-  await app.press('Add activity');
-  await app.press('Save');
+  await app.pressControl('Continue');
+  await app.pressControl('Continue');
+  await app.pressControl('Allow notifications');
+  await app.pressControl('Add activity');
+  await app.pressControl('Save');
 
   await jumpButton.click();
   await expect(shade).toContainText('08:50:00');
@@ -30,7 +30,7 @@ test('a reminder is delivered, snoozed, done, and still done after a reload', as
 test('system back during the discard sheet returns to the form', async ({ app, page }) => {
   const backButton = page.getByRole('button', { name: 'System back' });
   await app.open({ data: 'empty' });
-  await app.press('Add activity');
+  await app.pressControl('Add activity');
   await app.fillField('Name', 'Office');
   await backButton.click();
   await expect(app.findControl('Keep editing')).toBeVisible();
@@ -42,7 +42,7 @@ test('system back during the discard sheet returns to the form', async ({ app, p
 
 test('a click on the widget opens Today', async ({ app, page }) => {
   await app.open();
-  await app.press('History');
+  await app.pressControl('History');
 
   await page.getByTestId('widget-wide').click();
 

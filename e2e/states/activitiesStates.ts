@@ -6,27 +6,27 @@ export const activitiesStates: States = {
   activities: openActivities,
   async 'activities-empty'(app) {
     await app.open({ data: 'empty' });
-    await app.press(app.t('activities.title'), 'tab');
+    await app.pressControl(app.t('activities.title'), 'tab');
   },
   async 'activities-paused-and-longest-names'(app) {
-    await app.openWith([
+    await app.openWithActivities([
       buildActivity({ customName: 'Weekly planning with the whole team, too' }),
       buildActivity({ category: 'study', customName: 'قرآن کی تلاوت اور تفسیر کا مطالعہ (Zoom)' }),
       buildActivity({ category: 'family', customName: 'পরিবারের সঙ্গে রাতের খাবার' }),
       buildActivity({ category: 'sleep', pausedUntil: '2027-03-22' }),
     ]);
-    await app.press(app.t('activities.title'), 'tab');
+    await app.pressControl(app.t('activities.title'), 'tab');
   },
   async 'activities-50-rows-and-limit'(app) {
-    await app.openWith(buildDailyActivities(50));
-    await app.press(app.t('activities.title'), 'tab');
-    await app.press(app.t('activities.add'));
+    await app.openWithActivities(buildDailyActivities(50));
+    await app.pressControl(app.t('activities.title'), 'tab');
+    await app.pressControl(app.t('activities.add'));
   },
   async 'activities-undo'(app) {
     const name = app.t('category.work');
     await openActivities(app);
     await app.swipeRow(name);
-    await app.press(app.t('activities.deleteLabel', { name }));
+    await app.pressControl(app.t('activities.deleteLabel', { name }));
   },
 };
 

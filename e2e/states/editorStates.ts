@@ -3,7 +3,7 @@ import { openActivities, openNewEditor, type States } from './steps';
 
 async function openStudyEditor(app: PreviewApp): Promise<void> {
   await openActivities(app);
-  await app.press(app.t('category.study'));
+  await app.pressControl(app.t('category.study'));
 }
 
 export const editorStates: States = {
@@ -36,33 +36,33 @@ export const editorStates: States = {
   },
   async 'editor-time-sheet'(app) {
     await openNewEditor(app);
-    await app.press(app.t('editor.startsAt'));
+    await app.pressControl(app.t('editor.startsAt'));
   },
   async 'editor-time-sheet-12-hour'(app) {
     await openNewEditor(app, { clock: '12' });
-    await app.press(app.t('editor.startsAt'));
+    await app.pressControl(app.t('editor.startsAt'));
   },
   async 'editor-discard-sheet'(app) {
     await openNewEditor(app);
-    await app.press(app.t('category.family'), 'radio');
-    await app.press(app.t('common.back'));
+    await app.pressControl(app.t('category.family'), 'radio');
+    await app.pressControl(app.t('common.back'));
   },
   async 'editor-pause-sheet'(app) {
     await openStudyEditor(app);
-    await app.press(app.t('pause.title'));
+    await app.pressControl(app.t('pause.title'));
   },
   async 'editor-exact-alarm-sheet'(app) {
     await openNewEditor(app);
     await app.setSystemSettings({ exactAlarmsAllowed: false });
-    await app.press(app.t('common.save'));
+    await app.pressControl(app.t('common.save'));
   },
   async 'editor-delete-dialog'(app) {
     await openStudyEditor(app);
-    await app.press(app.t('editor.delete'));
+    await app.pressControl(app.t('editor.delete'));
   },
   async 'editor-save-failed'(app) {
     await openNewEditor(app);
     await app.page.evaluate(() => window.fakeDevice.failNextStorageWrite());
-    await app.press(app.t('common.save'));
+    await app.pressControl(app.t('common.save'));
   },
 };

@@ -27,17 +27,17 @@ export const launchStates: States = {
         throw new Error(message);
       };
     }, SIMULATED_CRASH_MESSAGE);
-    await app.press(app.t('about.title'));
+    await app.pressControl(app.t('about.title'));
   },
   'onboarding-language': app => app.open({}),
   async 'onboarding-theme'(app) {
     await app.open({});
-    await app.press(app.t('common.continue'));
+    await app.pressControl(app.t('common.continue'));
   },
   async 'onboarding-permission'(app) {
     await app.open({});
-    await app.press(app.t('common.continue'));
-    await app.press(app.t('common.continue'));
+    await app.pressControl(app.t('common.continue'));
+    await app.pressControl(app.t('common.continue'));
   },
   async 'onboarding-restore'(app) {
     await app.open({});

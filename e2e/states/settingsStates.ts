@@ -11,7 +11,7 @@ async function exportData(app: PreviewApp, outcome: FakeFileTransfer['outcome'])
     value => (window.fakeDevice.services.fileTransfer.outcome = value),
     outcome,
   );
-  await app.press(app.t('export.saveFile'));
+  await app.pressControl(app.t('export.saveFile'));
   await app.phone.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
@@ -36,15 +36,15 @@ async function checkForUpdate(
     values => Object.assign(window.fakeDevice.services.versionChecker, values),
     changes,
   );
-  await app.press(app.t('update.check'));
+  await app.pressControl(app.t('update.check'));
 }
 
 export const settingsStates: States = {
   settings: app => openSettings(app),
   'settings-problem': app => openSettings(app, { batteryOptimized: true }),
   async 'settings-paused'(app) {
-    await app.openWith([buildActivity()], { pausedUntil: '2027-03-22' });
-    await app.press(app.t('settings.title'), 'tab');
+    await app.openWithActivities([buildActivity()], { pausedUntil: '2027-03-22' });
+    await app.pressControl(app.t('settings.title'), 'tab');
   },
   'settings-theme': app => openSettingsRow(app, app.t('theme.title')),
   'settings-language': app => openSettingsRow(app, app.t('settings.language')),
@@ -57,7 +57,7 @@ export const settingsStates: States = {
     pickImportFile(app, [buildActivity({ customName: 'Gym', sameTime: '25:70' })]),
   async 'settings-import-done'(app) {
     await pickImportFile(app);
-    await app.press(app.t('import.replace'));
+    await app.pressControl(app.t('import.replace'));
     await app.phone.getByRole('dialog').waitFor({ state: 'detached' });
   },
   'settings-delete-dialog': app => openSettingsRow(app, app.t('deleteAll.title')),
@@ -78,17 +78,17 @@ export const settingsStates: States = {
     }),
   async 'health-test-pending'(app) {
     await openSettingsRow(app, app.t('health.title'));
-    await app.press(app.t('health.sendTest'));
+    await app.pressControl(app.t('health.sendTest'));
   },
   async 'health-scheduling-failed'(app) {
     await openSettingsRow(app, app.t('health.title'));
     await app.page.evaluate(() => (window.fakeDevice.services.scheduler.failingScheduleCount = 1));
-    await app.press(app.t('health.sendTest'));
+    await app.pressControl(app.t('health.sendTest'));
   },
   async 'health-ios'(app) {
     await app.open({ data: 'sample', platform: 'ios' });
-    await app.press(app.t('settings.title'), 'tab');
-    await app.press(app.t('health.title'));
+    await app.pressControl(app.t('settings.title'), 'tab');
+    await app.pressControl(app.t('health.title'));
   },
 
   'about-checking': app => checkForUpdate(app, { network: 'stalled' }),

@@ -7,12 +7,12 @@ export type States = Record<string, (app: PreviewApp) => Promise<unknown>>;
 
 export async function openNewEditor(app: PreviewApp, parameters = {}): Promise<void> {
   await app.open({ data: 'empty', ...parameters });
-  await app.press(app.t('activities.add'));
+  await app.pressControl(app.t('activities.add'));
 }
 
 export async function openActivities(app: PreviewApp): Promise<void> {
   await app.open();
-  await app.press(app.t('activities.title'), 'tab');
+  await app.pressControl(app.t('activities.title'), 'tab');
 }
 
 export async function openSettings(
@@ -21,7 +21,7 @@ export async function openSettings(
 ): Promise<void> {
   await app.open();
   await app.setSystemSettings(systemSettings);
-  await app.press(app.t('settings.title'), 'tab');
+  await app.pressControl(app.t('settings.title'), 'tab');
 }
 
 export async function openSettingsRow(
@@ -30,5 +30,5 @@ export async function openSettingsRow(
   systemSettings: Partial<SystemSettingValues> = {},
 ): Promise<void> {
   await openSettings(app, systemSettings);
-  await app.press(rowName);
+  await app.pressControl(rowName);
 }

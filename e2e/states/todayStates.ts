@@ -9,11 +9,11 @@ export const todayStates: States = {
   'today-12-hour': app => app.open({ data: 'sample', clock: '12' }),
   'today-no-activities': app => app.open({ data: 'empty' }),
   'today-no-activities-long-verse': app => app.open({ data: 'empty', now: '2027-01-08T15:37Z' }),
-  'today-nothing-planned': app => app.openWith([buildActivity({ days: [1] })]),
-  'today-all-disabled': app => app.openWith([buildActivity({ enabled: false })]),
-  'today-paused': app => app.openWith([SLEEP], { pausedUntil: '2027-05-11' }),
+  'today-nothing-planned': app => app.openWithActivities([buildActivity({ days: [1] })]),
+  'today-all-disabled': app => app.openWithActivities([buildActivity({ enabled: false })]),
+  'today-paused': app => app.openWithActivities([SLEEP], { pausedUntil: '2027-05-11' }),
   'today-activity-paused': app =>
-    app.openWith([SLEEP, buildActivity({ pausedUntil: '2027-03-22' })]),
+    app.openWithActivities([SLEEP, buildActivity({ pausedUntil: '2027-03-22' })]),
   'today-finished': app => app.open({ data: 'sample', now: '2027-03-12T23:50Z' }),
   'today-longest-verse': app => app.open({ data: 'sample', now: '2028-01-07T15:37Z' }),
   async 'today-due'(app) {
@@ -21,7 +21,7 @@ export const todayStates: States = {
     await app.advanceClockTo('2027-03-12T16:21Z');
   },
   async 'today-several-due'(app) {
-    await app.openWith([
+    await app.openWithActivities([
       buildActivity({ sameTime: '16:00' }),
       buildActivity({ category: 'prayerTime', sameTime: '16:00' }),
     ]);
@@ -30,7 +30,7 @@ export const todayStates: States = {
   async 'today-snoozed'(app) {
     await app.open();
     await app.advanceClockTo('2027-03-12T16:21Z');
-    await app.press(app.t('notification.snooze'));
+    await app.pressControl(app.t('notification.snooze'));
   },
   async 'today-notifications-banner'(app) {
     await app.open();
@@ -50,15 +50,15 @@ export const todayStates: States = {
   },
   async 'history-full'(app) {
     await app.open();
-    await app.press(app.t('today.history'));
+    await app.pressControl(app.t('today.history'));
   },
   async 'history-empty'(app) {
     await app.open({ data: 'empty' });
-    await app.press(app.t('today.history'));
+    await app.pressControl(app.t('today.history'));
   },
   async 'history-partial-nothing-planned'(app) {
-    await app.openWith([buildActivity()]);
+    await app.openWithActivities([buildActivity()]);
     await app.advanceClockTo('2027-03-20T12:00Z');
-    await app.press(app.t('today.history'));
+    await app.pressControl(app.t('today.history'));
   },
 };

@@ -33,7 +33,10 @@ export class PreviewApp {
     await this.phone.getByRole('heading').first().waitFor();
   }
 
-  async openWith(activities: Activity[], settings: Partial<Settings> = {}): Promise<void> {
+  async openWithActivities(
+    activities: Activity[],
+    settings: Partial<Settings> = {},
+  ): Promise<void> {
     await this.open({ data: 'empty' });
     const userData = buildUserData({ activities, settings: { ...this.settings, ...settings } });
     await this.page.evaluate(data => window.fakeDevice.seedUserData(data), userData);
@@ -45,7 +48,7 @@ export class PreviewApp {
     return this.phone.getByRole(role, { name: new RegExp(`^${escapedName}`) }).first();
   }
 
-  async press(...parameters: Parameters<PreviewApp['findControl']>): Promise<void> {
+  async pressControl(...parameters: Parameters<PreviewApp['findControl']>): Promise<void> {
     await this.findControl(...parameters).click();
   }
 
@@ -66,7 +69,7 @@ export class PreviewApp {
 
   async pickFile(buttonName: string, content: string | Buffer): Promise<void> {
     const chooser = this.page.waitForEvent('filechooser');
-    await this.press(buttonName);
+    await this.pressControl(buttonName);
     await (
       await chooser
     ).setFiles({ name: 'nawa.json', mimeType: 'text/plain', buffer: Buffer.from(content) });

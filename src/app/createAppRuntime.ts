@@ -72,7 +72,7 @@ export function createAppRuntime(services: PlatformServices): AppRuntime {
     } catch (error) {
       logger.logError('Failed to read the power status', error);
     }
-    await updateChecker.checkIfDue();
+    await updateChecker.checkVersionIfDue();
   }
 
   function handleUiStart(): Promise<void> {

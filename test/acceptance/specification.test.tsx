@@ -10,7 +10,7 @@ import {
   openSettings,
   pressControl,
   renderApp,
-  runAndSettle,
+  runUiTask,
 } from '../support/renderApp';
 import {
   getLastNotification,
@@ -20,7 +20,7 @@ import {
 
 async function showWorkNotification() {
   const device = await renderApp({ activities: [buildActivity()] });
-  await runAndSettle(() => device.advanceClockTo('2027-01-11T08:50Z'));
+  await runUiTask(() => device.advanceClockTo('2027-01-11T08:50Z'));
   return device;
 }
 
@@ -48,7 +48,7 @@ it('2: an added activity notifies on Monday at 08:50:00', async () => {
   const device = await openNewEditor({ now: '2027-01-09T12:00Z' });
 
   await pressControl('Save');
-  await runAndSettle(() => device.advanceClockTo('2027-01-11T09:00Z'));
+  await runUiTask(() => device.advanceClockTo('2027-01-11T09:00Z'));
 
   expect(device.listDeliveredNotifications()).toMatchObject([
     {
@@ -72,8 +72,8 @@ it('3: Save is disabled while Saturday has no time', async () => {
 it('4: "In 5 min" snoozes the occurrence and returns 5 minutes later', async () => {
   const device = await showWorkNotification();
 
-  await runAndSettle(() => pressLastNotification(device, 'snooze'));
-  await runAndSettle(() => device.advanceClockTo('2027-01-11T09:00Z'));
+  await runUiTask(() => pressLastNotification(device, 'snooze'));
+  await runUiTask(() => device.advanceClockTo('2027-01-11T09:00Z'));
 
   expect(getControl('Work: Snoozed', 'checkbox')).toBeOnTheScreen();
   expect(listDeliveryTimes(device)).toEqual(['2027-01-11T08:50Z', '2027-01-11T08:55Z']);
@@ -82,8 +82,8 @@ it('4: "In 5 min" snoozes the occurrence and returns 5 minutes later', async () 
 it('5: "Done" shows on Today and no snooze fires', async () => {
   const device = await showWorkNotification();
 
-  await runAndSettle(() => pressLastNotification(device, 'done'));
-  await runAndSettle(() => device.advanceClockTo('2027-01-11T12:00Z'));
+  await runUiTask(() => pressLastNotification(device, 'done'));
+  await runUiTask(() => device.advanceClockTo('2027-01-11T12:00Z'));
 
   expect(getControl('Work: Done', 'checkbox')).toBeChecked();
   expect(listDeliveryTimes(device)).toEqual(['2027-01-11T08:50Z']);
@@ -138,7 +138,7 @@ describe('8: switching to Arabic', () => {
   it('makes the next notification Arabic', async () => {
     const device = await switchToArabic();
 
-    await runAndSettle(() => device.advanceClockTo('2027-01-11T08:50Z'));
+    await runUiTask(() => device.advanceClockTo('2027-01-11T08:50Z'));
 
     expect(getLastNotification(device)).toMatchObject({
       title: 'العمل',
@@ -189,8 +189,8 @@ it('12: reminders, the verse and the widget work through a day offline', async (
   const device = await renderApp({ activities: [buildDailyActivity()] });
   device.services.versionChecker.network = 'offline';
 
-  await runAndSettle(() => device.advanceClockTo('2027-01-12T08:00Z'));
-  await runAndSettle(() => device.openApp());
+  await runUiTask(() => device.advanceClockTo('2027-01-12T08:00Z'));
+  await runUiTask(() => device.openApp());
 
   expect(listDeliveryTimes(device)).toEqual(['2027-01-11T08:50Z']);
   expect(screen.getByText('AL-HASHR · 59:24')).toBeOnTheScreen();

@@ -49,11 +49,11 @@ export class FakeDevice {
 
   /** Runs the clock forward, delivering each due notification and the daily work in order. */
   advanceClockTo(instant: string): Promise<void> {
-    return this.clockQueue.enqueue(() => this.runUntil(Date.parse(instant)));
+    return this.clockQueue.enqueue(() => this.runClockUntil(Date.parse(instant)));
   }
 
   advanceClockBy(durationMs: number): Promise<void> {
-    return this.clockQueue.enqueue(() => this.runUntil(this.state.nowMs + durationMs));
+    return this.clockQueue.enqueue(() => this.runClockUntil(this.state.nowMs + durationMs));
   }
 
   setTime(instant: string): Promise<void> {
@@ -61,7 +61,7 @@ export class FakeDevice {
       this.state.nowMs = Date.parse(instant);
       this.lastDailyWorkMs = this.state.nowMs;
       await this.sendSystemEvent();
-      await this.runUntil(this.state.nowMs);
+      await this.runClockUntil(this.state.nowMs);
     });
   }
 
@@ -198,7 +198,7 @@ export class FakeDevice {
     }
   }
 
-  private async runUntil(endMs: number): Promise<void> {
+  private async runClockUntil(endMs: number): Promise<void> {
     await this.process.waitUntilIdle();
     for (;;) {
       const alarm = this.services.scheduler.findNextAlarm();

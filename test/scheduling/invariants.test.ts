@@ -30,7 +30,7 @@ const activityChanges = fc.record(
 );
 
 /** A write may fail on purpose, so its rejection is not an error here. */
-async function editInApp(device, updater) {
+async function editUserData(device, updater) {
   await device.openApp();
   await Promise.allSettled([updateUserData(device, updater)]);
 }
@@ -43,17 +43,17 @@ const STEPS = {
   ],
   editActivity: [
     fc.tuple(activityId, activityChanges),
-    (device, [id, changes]) => editInApp(device, changeActivity(id, changes)),
+    (device, [id, changes]) => editUserData(device, changeActivity(id, changes)),
   ],
-  deleteActivity: [activityId, (device, id) => editInApp(device, removeActivity(id))],
+  deleteActivity: [activityId, (device, id) => editUserData(device, removeActivity(id))],
   pauseAll: [
     pausedUntil,
-    (device, date) => editInApp(device, changeSettings({ pausedUntil: date })),
+    (device, date) => editUserData(device, changeSettings({ pausedUntil: date })),
   ],
   markNextDone: [
     fc.constant(null),
     device =>
-      editInApp(
+      editUserData(
         device,
         changeOccurrence(
           device.services.scheduler.findNextAlarm()?.occurrenceId,
@@ -83,7 +83,7 @@ const stepSequence = fc.array(
 );
 
 /** Runs random step sequences across a daylight-saving change, with a new check for each run. */
-function checkAfterEachStep(createCheck) {
+function assertInvariant(createCheck) {
   const property = fc.asyncProperty(
     fc.constantFrom('android', 'ios'),
     stepSequence,
@@ -105,12 +105,12 @@ function checkAfterEachStep(createCheck) {
 }
 
 it('never has more than 60 notifications pending', () =>
-  checkAfterEachStep(device => () => {
+  assertInvariant(device => () => {
     expect(device.services.scheduler.maxPendingCount).toBeLessThanOrEqual(60);
   }));
 
 it('never notifies for a done occurrence', () =>
-  checkAfterEachStep(device => {
+  assertInvariant(device => {
     const doneIds = new Set();
     let checkedCount = 0;
     return () => {
@@ -124,13 +124,13 @@ it('never notifies for a done occurrence', () =>
   }));
 
 it('always stores data that loads', () =>
-  checkAfterEachStep(device => () => {
+  assertInvariant(device => () => {
     const userData = device.readUserData();
     expect(parseUserData(JSON.stringify(userData))).toEqual({ userData });
   }));
 
 it('makes no call on a second rebuild', () =>
-  checkAfterEachStep(device => async () => {
+  assertInvariant(device => async () => {
     // A simulated write failure is kept for the next step.
     const { storage } = device.services;
     const { failingWriteCount } = storage;

@@ -12,7 +12,7 @@ describe.each([
   ['an activity pause', changeActivity('work', { pausedUntil: '2027-01-25' })],
   ['a global pause', changeSettings({ pausedUntil: '2027-01-25' })],
 ])('%s longer than the window', (_name, pause) => {
-  async function runUntilResume() {
+  async function advancePastPause() {
     const device = await startDevice({ now: '2027-01-11T07:00Z', activities: [buildActivity()] });
     await updateUserData(device, pause);
     device.runsDailyWork = false;
@@ -22,13 +22,13 @@ describe.each([
   }
 
   it('ends without the app being opened', async () => {
-    const device = await runUntilResume();
+    const device = await advancePastPause();
 
     expect(listDeliveryTimes(device)).toEqual(['2027-01-25T08:50Z']);
   });
 
   it('adds nothing missed', async () => {
-    const device = await runUntilResume();
+    const device = await advancePastPause();
 
     expect(device.readUserData().occurrences.map(({ state }) => state)).toEqual(
       Array(6).fill('scheduled'),

@@ -6,7 +6,7 @@ import {
   getControl,
   pressControl,
   renderApp,
-  runAndSettle,
+  runUiTask,
 } from '../support/renderApp';
 import { listStoredStates } from '../support/startDevice';
 
@@ -21,7 +21,7 @@ async function openActivities() {
 
 function deleteRow(name) {
   const row = getControl(new RegExp(`^${name},`));
-  return runAndSettle(() =>
+  return runUiTask(() =>
     fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } }),
   );
 }

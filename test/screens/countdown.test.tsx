@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import { buildActivity } from '../builders';
-import { pressControl, renderApp, runAndSettle } from '../support/renderApp';
+import { pressControl, renderApp, runUiTask } from '../support/renderApp';
 
 /** A component that renders again passes new props objects to the elements that it returns. */
 function listElements() {
@@ -22,7 +22,7 @@ it.each([
   const device = await renderApp({ activities: [buildActivity()] });
   const previousProps = new Set(listElements().map(element => element.props));
 
-  await runAndSettle(() => device.advanceClockTo(instant));
+  await runUiTask(() => device.advanceClockTo(instant));
 
   const rendered = listElements().filter(element => !previousProps.has(element.props));
   expect(screen.getByRole('timer')).toHaveTextContent(expectedText);
@@ -40,7 +40,7 @@ it('renders nothing on a tick while Today is hidden', async () => {
   await pressControl('Settings', 'tab');
   handleRender.mockClear();
 
-  await runAndSettle(() => device.advanceClockTo('2027-01-11T08:00:01Z'));
+  await runUiTask(() => device.advanceClockTo('2027-01-11T08:00:01Z'));
 
   expect(handleRender).not.toHaveBeenCalled();
 });
@@ -48,7 +48,7 @@ it('renders nothing on a tick while Today is hidden', async () => {
 it('is current when Today is shown again', async () => {
   const device = await renderApp({ activities: [buildActivity()] });
   await pressControl('Settings', 'tab');
-  await runAndSettle(() => device.advanceClockTo('2027-01-11T08:00:20Z'));
+  await runUiTask(() => device.advanceClockTo('2027-01-11T08:00:20Z'));
 
   await pressControl('Today', 'tab');
 
@@ -58,7 +58,7 @@ it('is current when Today is shown again', async () => {
 it('gives screen readers a label that does not change each second', async () => {
   const device = await renderApp({ activities: [buildActivity()] });
 
-  await runAndSettle(() => device.advanceClockTo('2027-01-11T08:00:01Z'));
+  await runUiTask(() => device.advanceClockTo('2027-01-11T08:00:01Z'));
 
   expect(screen.getByRole('timer')).toHaveAccessibleName('Reminder: Today, 08:50');
   expect(device.services.screenReader.announcements).toEqual([]);

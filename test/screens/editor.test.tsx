@@ -9,7 +9,7 @@ import {
   pressControlTwice,
   pressSystemBack,
   renderApp,
-  runAndSettle,
+  runUiTask,
 } from '../support/renderApp';
 import { listPendingTimes } from '../support/startDevice';
 
@@ -19,7 +19,7 @@ async function openWorkEditor() {
   return device;
 }
 
-async function saveAndRead(device) {
+async function saveAndReadActivity(device) {
   await pressControl('Save');
   return device.readUserData().activities[0];
 }
@@ -74,7 +74,7 @@ describe('saving', () => {
 
     await fillField(label, text);
 
-    expect(await saveAndRead(device)).toMatchObject(expectedFields);
+    expect(await saveAndReadActivity(device)).toMatchObject(expectedFields);
   });
 
   it('returns to the template on Reset', async () => {
@@ -83,7 +83,7 @@ describe('saving', () => {
 
     await pressControl('Reset to template');
 
-    expect(await saveAndRead(device)).toMatchObject({ usesTemplate: true });
+    expect(await saveAndReadActivity(device)).toMatchObject({ usesTemplate: true });
   });
 
   it('stores a time only for the checked days in Per day mode', async () => {
@@ -97,7 +97,7 @@ describe('saving', () => {
     await pressControl('+1 min');
     await pressControl('Set');
 
-    const { sameTime, perDayTimes } = await saveAndRead(device);
+    const { sameTime, perDayTimes } = await saveAndReadActivity(device);
     expect(sameTime).toBeNull();
     expect(perDayTimes).toEqual({ 1: '09:00', 3: '09:00', 4: '09:00', 5: '16:31' });
   });
@@ -113,7 +113,7 @@ describe('saving', () => {
     await pressControl('Hour 12', 'radio');
     await pressControl('Set');
 
-    expect(await saveAndRead(device)).toMatchObject({ sameTime });
+    expect(await saveAndReadActivity(device)).toMatchObject({ sameTime });
   });
 
   it('stores one activity on a double tap', async () => {
@@ -168,7 +168,7 @@ describe('leaving', () => {
     const device = await openWorkEditor();
     await fillField('Name', 'Office');
 
-    await runAndSettle(() => device.openToday());
+    await runUiTask(() => device.openToday());
 
     expect(screen.getByText('Save your changes?')).toBeOnTheScreen();
   });

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDailyActivity } from '../builders';
-import { getControl, pressControl, renderApp, runAndSettle } from '../support/renderApp';
+import { getControl, pressControl, renderApp, runUiTask } from '../support/renderApp';
 import { pressLastNotification } from '../support/startDevice';
 
 /** Simulates `dayCount` days from 11 January, with Done pressed on all but every fourth. */
 async function openHistoryAfter(dayCount) {
   const device = await renderApp({ activities: [buildDailyActivity()] });
-  await runAndSettle(async () => {
+  await runUiTask(async () => {
     for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
       await device.advanceClockTo(new Date(Date.UTC(2027, 0, 11 + dayIndex, 8, 51)).toISOString());
       if (dayIndex % 4 !== 0) {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildActivity, buildUserData } from '../builders';
-import { getControl, pressControl, renderApp, runAndSettle } from '../support/renderApp';
+import { getControl, pressControl, renderApp, runUiTask } from '../support/renderApp';
 
 it.each([
   [['tr', 'en'], 'Türkçe'],
@@ -33,8 +33,8 @@ describe.each([
   it('keeps the direction after a restart', async () => {
     const device = await chooseLanguage();
 
-    await runAndSettle(() => device.killApp());
-    await runAndSettle(() => device.openApp());
+    await runUiTask(() => device.killApp());
+    await runUiTask(() => device.openApp());
 
     expect(screen.getByTestId('app-root')).toHaveStyle({ direction });
   });

@@ -1,13 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildActivity } from '../builders';
-import {
-  getControl,
-  openSettings,
-  pressControl,
-  renderApp,
-  runAndSettle,
-} from '../support/renderApp';
+import { getControl, openSettings, pressControl, renderApp, runUiTask } from '../support/renderApp';
 
 it.each([
   ['{"activities": [', /^The saved data looks damaged/],
@@ -23,9 +17,9 @@ it.each([
 
 it('opens the data and arms its reminders when a retry succeeds', async () => {
   const device = await renderApp({ activities: [buildActivity()] });
-  await runAndSettle(() => device.forceStopApp());
+  await runUiTask(() => device.forceStopApp());
   device.services.storage.isReadFailing = true;
-  await runAndSettle(() => device.openApp());
+  await runUiTask(() => device.openApp());
   device.services.storage.isReadFailing = false;
 
   await pressControl('Try again');

@@ -6,7 +6,7 @@ import {
   openNewEditor,
   openSettings,
   pressControl,
-  runAndSettle,
+  runUiTask,
 } from '../support/renderApp';
 import { getLastNotification } from '../support/startDevice';
 
@@ -40,7 +40,7 @@ it("opens the vendor's power screen", async () => {
 it('refreshes on return from the system screen', async () => {
   const device = await openHealth({ systemSettings: { batteryOptimized: true } });
 
-  await runAndSettle(() => device.setSystemSettings({ batteryOptimized: false }));
+  await runUiTask(() => device.setSystemSettings({ batteryOptimized: false }));
 
   expect(getControl('All good', 'heading')).toBeOnTheScreen();
 });
@@ -80,7 +80,7 @@ describe('the test reminder', () => {
     const device = await openHealth();
     await pressControl(BUTTON_NAME);
 
-    await runAndSettle(() => device.advanceClockTo('2027-01-11T08:02Z'));
+    await runUiTask(() => device.advanceClockTo('2027-01-11T08:02Z'));
 
     expect(getLastNotification(device)).toMatchObject({
       title: 'Test reminder',

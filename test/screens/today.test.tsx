@@ -1,19 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildActivity, buildDailyActivity } from '../builders';
-import {
-  getControl,
-  openSettings,
-  pressControl,
-  renderApp,
-  runAndSettle,
-} from '../support/renderApp';
+import { getControl, openSettings, pressControl, renderApp, runUiTask } from '../support/renderApp';
 import { listDeliveryTimes, listPendingTimes } from '../support/startDevice';
 
 describe('the due card', () => {
-  async function openAfterDelivery(systemSettings) {
+  async function openAppAfterDelivery(systemSettings) {
     const device = await renderApp({ activities: [buildActivity()], systemSettings });
-    await runAndSettle(async () => {
+    await runUiTask(async () => {
       await device.killApp();
       await device.advanceClockTo('2027-01-11T08:51Z');
       await device.openApp();
@@ -22,7 +16,7 @@ describe('the due card', () => {
   }
 
   it('marks the reminder done with one haptic and dismisses its notification', async () => {
-    const device = await openAfterDelivery();
+    const device = await openAppAfterDelivery();
 
     await pressControl('Done');
 
@@ -32,7 +26,7 @@ describe('the due card', () => {
   });
 
   it('counts down to a snooze', async () => {
-    await openAfterDelivery();
+    await openAppAfterDelivery();
 
     await pressControl('In 5 min');
 
@@ -40,7 +34,7 @@ describe('the due card', () => {
   });
 
   it('appears without the notification permission', async () => {
-    await openAfterDelivery({ notificationsAllowed: false });
+    await openAppAfterDelivery({ notificationsAllowed: false });
 
     expect(screen.getByText('SET YOUR INTENTION')).toBeOnTheScreen();
   });
@@ -51,7 +45,7 @@ describe('the state chip', () => {
     const device = await renderApp({ activities: [buildActivity()] });
 
     await pressControl('Work: Upcoming', 'checkbox');
-    await runAndSettle(() => device.advanceClockTo('2027-01-11T12:00Z'));
+    await runUiTask(() => device.advanceClockTo('2027-01-11T12:00Z'));
 
     expect(listDeliveryTimes(device)).toEqual([]);
   });
@@ -68,7 +62,7 @@ describe('the state chip', () => {
   it('turns to missed while the app is open', async () => {
     const device = await renderApp({ activities: [buildActivity()] });
 
-    await runAndSettle(() => device.advanceClockTo('2027-01-11T10:00Z'));
+    await runUiTask(() => device.advanceClockTo('2027-01-11T10:00Z'));
 
     expect(getControl('Work: Missed', 'checkbox')).not.toBeChecked();
   });
@@ -95,7 +89,7 @@ it('changes both dates and the verse at midnight while open', async () => {
   expect(screen.getByText('Friday, 8 January 2027 ·')).toBeOnTheScreen();
   expect(screen.getByText('30 Rajab 1448')).toBeOnTheScreen();
 
-  await runAndSettle(() => device.advanceClockTo('2027-01-09T00:00Z'));
+  await runUiTask(() => device.advanceClockTo('2027-01-09T00:00Z'));
 
   expect(screen.getByText('Saturday, 9 January 2027 ·')).toBeOnTheScreen();
   expect(screen.getByText('1 Sha’ban 1448')).toBeOnTheScreen();
@@ -106,7 +100,7 @@ it("follows a change of the phone's clock format on resume", async () => {
   const device = await renderApp({ activities: [buildActivity({ sameTime: '16:30' })] });
 
   device.state.uses24HourClock = false;
-  await runAndSettle(() => device.openApp());
+  await runUiTask(() => device.openApp());
 
   expect(screen.getByText('[4:30 PM]')).toBeOnTheScreen();
 });
@@ -118,7 +112,7 @@ it('removes the exact-alarm banner when the permission is granted', async () => 
   });
   expect(screen.getByText('Reminders may be late')).toBeOnTheScreen();
 
-  await runAndSettle(() => device.setSystemSettings({ exactAlarmsAllowed: true }));
+  await runUiTask(() => device.setSystemSettings({ exactAlarmsAllowed: true }));
 
   expect(screen.queryByText('Reminders may be late')).toBeNull();
 });
@@ -127,7 +121,7 @@ it('opens from another screen when a notification or the widget is tapped', asyn
   const device = await openSettings();
   await pressControl('About');
 
-  await runAndSettle(() => device.openToday());
+  await runUiTask(() => device.openToday());
 
   expect(getControl('Today', 'tab')).toBeSelected();
 });

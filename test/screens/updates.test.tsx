@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { openSettings, pressControl, renderApp, runAndSettle } from '../support/renderApp';
+import { openSettings, pressControl, renderApp, runUiTask } from '../support/renderApp';
 
 /** Restarts the app `hourCount` hours later. */
-function restartLater(device, hourCount) {
-  return runAndSettle(async () => {
+function restartAppAfter(device, hourCount) {
+  return runUiTask(async () => {
     await device.killApp();
     await device.advanceClockBy(hourCount * 3_600_000);
     await device.openApp();
@@ -13,7 +13,7 @@ function restartLater(device, hourCount) {
 
 function publishRelease(device, version, storeUrl = 'https://store.example/latest') {
   device.services.versionChecker.release = { version, storeUrl };
-  return restartLater(device, 24);
+  return restartAppAfter(device, 24);
 }
 
 describe('the automatic check', () => {
@@ -21,8 +21,8 @@ describe('the automatic check', () => {
     const device = await renderApp();
     Object.assign(device.services.versionChecker, { network: 'offline', requestCount: 0 });
 
-    await restartLater(device, 24);
-    await restartLater(device, 23);
+    await restartAppAfter(device, 24);
+    await restartAppAfter(device, 23);
 
     expect(device.services.versionChecker.requestCount).toBe(1);
   });
@@ -31,7 +31,7 @@ describe('the automatic check', () => {
     const device = await renderApp();
     await publishRelease(device, '1.1.0');
 
-    await restartLater(device, 1);
+    await restartAppAfter(device, 1);
 
     expect(screen.getByText('Version 1.1.0 is available')).toBeOnTheScreen();
   });

@@ -7,7 +7,7 @@ import {
   buildDailyActivity,
   buildUserData,
 } from '../builders';
-import { openSettings, pressControl, runAndSettle } from '../support/renderApp';
+import { openSettings, pressControl, runUiTask } from '../support/renderApp';
 import { listDeliveryTimes } from '../support/startDevice';
 
 const URDU_ACTIVITY = buildActivity({
@@ -28,7 +28,7 @@ async function deleteAllData() {
   await pressControl('Delete');
 }
 
-async function exportDeleteAndRestore({ services: { fileTransfer } }) {
+async function roundTripUserData({ services: { fileTransfer } }) {
   await pressControl('Export data');
   await pressControl('Save to a file');
   await deleteAllData();
@@ -48,7 +48,7 @@ describe('Export, Delete all, Import', () => {
     const device = await openSettings({ activities, occurrences, settings });
     const userData = device.readUserData();
 
-    await exportDeleteAndRestore(device);
+    await roundTripUserData(device);
 
     expect(device.readUserData()).toEqual(userData);
   });
@@ -56,8 +56,8 @@ describe('Export, Delete all, Import', () => {
   it('makes reminders fire again', async () => {
     const device = await openSettings({ activities: [buildActivity()] });
 
-    await exportDeleteAndRestore(device);
-    await runAndSettle(() => device.advanceClockTo('2027-01-11T09:00Z'));
+    await roundTripUserData(device);
+    await runUiTask(() => device.advanceClockTo('2027-01-11T09:00Z'));
 
     expect(listDeliveryTimes(device)).toEqual(['2027-01-11T08:50Z']);
   });
@@ -65,7 +65,7 @@ describe('Export, Delete all, Import', () => {
   it('schedules nothing for a disabled activity', async () => {
     const device = await openSettings({ activities: [URDU_ACTIVITY] });
 
-    await exportDeleteAndRestore(device);
+    await roundTripUserData(device);
 
     expect(device.readUserData().activities).toEqual([URDU_ACTIVITY]);
     expect(device.listPendingNotifications()).toEqual([]);
@@ -162,7 +162,7 @@ describe('Import', () => {
 describe('Delete all', () => {
   it('leaves nothing in storage, the shade, the widget or the cache', async () => {
     const device = await openSettings({ activities: [buildActivity()] });
-    await runAndSettle(() => device.advanceClockTo('2027-01-11T08:50Z'));
+    await runUiTask(() => device.advanceClockTo('2027-01-11T08:50Z'));
     await pressControl('Export data');
     await pressControl('Share');
 

@@ -11,7 +11,7 @@ jest.useFakeTimers();
 const pressBackButton = installBackButton();
 
 /** Runs `task`, then waits for the write path and for animations to finish. */
-export async function runAndSettle(task) {
+export async function runUiTask(task) {
   await act(async () => {
     await task();
   });
@@ -42,18 +42,18 @@ export async function pressControl(name, role) {
 /** Sends both taps before the app can re-render. */
 export function pressControlTwice(name) {
   const control = getControl(name);
-  return runAndSettle(() => {
+  return runUiTask(() => {
     fireEvent.press(control);
     fireEvent.press(control);
   });
 }
 
 export function pressSystemBack() {
-  return runAndSettle(pressBackButton);
+  return runUiTask(pressBackButton);
 }
 
 export function fillField(label, text) {
-  return runAndSettle(() => fireEvent.changeText(screen.getByLabelText(label), text));
+  return runUiTask(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 export async function openSettings(options) {

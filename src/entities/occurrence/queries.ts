@@ -4,7 +4,7 @@ import { getFireAtMs, type Occurrence } from './occurrence';
 import { createSchedule, type ScheduleData } from './schedule';
 
 /** Returns the occurrences whose notification is still to come or unanswered, earliest first. */
-export function listNotifiable(occurrences: Occurrence[]): Occurrence[] {
+export function listNotifiableOccurrences(occurrences: Occurrence[]): Occurrence[] {
   return occurrences
     .filter(occurrence => occurrence.notificationId !== null)
     .map(occurrence => ({ occurrence, fireAtMs: getFireAtMs(occurrence) }))
@@ -14,12 +14,17 @@ export function listNotifiable(occurrences: Occurrence[]): Occurrence[] {
 
 /** Returns the occurrences whose notification time has passed and that are unanswered. */
 export function listDueOccurrences(occurrences: Occurrence[], nowMs: number): Occurrence[] {
-  return listNotifiable(occurrences).filter(occurrence => getFireAtMs(occurrence) <= nowMs);
+  return listNotifiableOccurrences(occurrences).filter(
+    occurrence => getFireAtMs(occurrence) <= nowMs,
+  );
 }
 
 /** Returns the occurrence with the earliest reminder or snooze after `nowMs`. */
 export function findNextOccurrence(occurrences: Occurrence[], nowMs: number): Occurrence | null {
-  return listNotifiable(occurrences).find(occurrence => getFireAtMs(occurrence) > nowMs) ?? null;
+  return (
+    listNotifiableOccurrences(occurrences).find(occurrence => getFireAtMs(occurrence) > nowMs) ??
+    null
+  );
 }
 
 /** Returns the occurrences of `date` in order of `startAt`. */
@@ -29,7 +34,7 @@ export function listOccurrencesOn(occurrences: Occurrence[], date: LocalDate): O
     .sort((first, second) => Date.parse(first.startAt) - Date.parse(second.startAt));
 }
 
-export function countDone(occurrences: Occurrence[]): number {
+export function countDoneOccurrences(occurrences: Occurrence[]): number {
   return occurrences.filter(occurrence => occurrence.state === 'done').length;
 }
 

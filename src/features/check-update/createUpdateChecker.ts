@@ -12,9 +12,9 @@ export interface UpdateChecker {
   /** A release newer than the installed version, or null. */
   availableRelease: StoreApi<LatestRelease | null>;
   /** Sends the request regardless of the daily limit. Rejects when it fails. */
-  checkNow(): Promise<void>;
+  checkVersion(): Promise<void>;
   /** Sends the request at most once a day. Never rejects. */
-  checkIfDue(): Promise<void>;
+  checkVersionIfDue(): Promise<void>;
 }
 
 /** The absolute difference keeps a `lastUpdateCheck` from a wrong clock from blocking checks. */
@@ -34,7 +34,7 @@ export function createUpdateChecker(
     availableRelease.setState(isNewer ? release : null, true);
   }
 
-  async function checkNow(): Promise<void> {
+  async function checkVersion(): Promise<void> {
     const release = await versionChecker.check();
     publishRelease(release);
     await storage.setItem(RELEASE_STORAGE_KEY, JSON.stringify(release));
@@ -53,14 +53,14 @@ export function createUpdateChecker(
     if (isCheckDue(lastUpdateCheck, nowMs)) {
       // Recording the attempt first prevents a retry after a failure.
       await store.updateUserData(changeSettings({ lastUpdateCheck: toIsoString(nowMs) }));
-      await checkNow();
+      await checkVersion();
     }
   }
 
   return {
     availableRelease,
-    checkNow,
-    checkIfDue: () =>
+    checkVersion,
+    checkVersionIfDue: () =>
       queue.enqueue(runDailyCheck).catch(error => logger.logError('Version check failed', error)),
   };
 }

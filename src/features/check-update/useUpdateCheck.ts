@@ -39,7 +39,7 @@ export function useUpdateCheck(): UpdateCheck {
     }
     setStatus('checking');
     try {
-      await checker.checkNow();
+      await checker.checkVersion();
       setStatus('current');
     } catch (error) {
       logger.logError('Manual version check failed', error);

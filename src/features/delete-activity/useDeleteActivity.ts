@@ -16,7 +16,7 @@ export function useDeleteActivity(onDeleted?: () => void): (activity: Activity) 
   const { showSnackbar } = useSnackbar();
   const { state } = useUserDataStore();
   const saveChange = useSaveChange();
-  const { runExclusively } = useExclusiveTask();
+  const { runExclusiveTask } = useExclusiveTask();
 
   async function restoreActivity(activity: Activity, occurrences: Occurrence[]): Promise<void> {
     if (state.getState().userData.activities.length >= MAX_ACTIVITY_COUNT) {
@@ -47,5 +47,5 @@ export function useDeleteActivity(onDeleted?: () => void): (activity: Activity) 
     }
   }
 
-  return activity => runExclusively(() => deleteActivity(activity));
+  return activity => runExclusiveTask(() => deleteActivity(activity));
 }

@@ -13,7 +13,7 @@ import { useSaveFile } from './useSaveFile';
 export function ExportMenuRow(): ReactElement {
   const { t } = useTranslation();
   const { fileTransfer, clock } = usePlatform();
-  const { isRunning, runExclusively } = useExclusiveTask();
+  const { isRunning, runExclusiveTask } = useExclusiveTask();
   const store = useUserDataStore();
   const runTask = useTaskRunner();
   const saveFile = useSaveFile();
@@ -23,7 +23,7 @@ export function ExportMenuRow(): ReactElement {
     sheet.close();
     const { userData, today } = store.state.getState();
     const file = createExportFile(userData, clock.getNowMs(), today);
-    await runExclusively(() => runTask(() => transferFile(file), t('export.failed')));
+    await runExclusiveTask(() => runTask(() => transferFile(file), t('export.failed')));
   }
 
   return (

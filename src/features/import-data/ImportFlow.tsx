@@ -20,7 +20,7 @@ interface Props {
 export function ImportFlow({ renderTrigger, onImported }: Props): ReactElement {
   const services = usePlatform();
   const { showSnackbar } = useSnackbar();
-  const { runExclusively } = useExclusiveTask();
+  const { runExclusiveTask } = useExclusiveTask();
   const saveChange = useSaveChange();
   const confirmDialog = useOverlay<UserData>();
   const failureDialog = useOverlay<ImportFailure>();
@@ -48,7 +48,7 @@ export function ImportFlow({ renderTrigger, onImported }: Props): ReactElement {
 
   return (
     <>
-      {renderTrigger(() => runExclusively(chooseFile))}
+      {renderTrigger(() => runExclusiveTask(chooseFile))}
       <ImportConfirmDialog overlay={confirmDialog} onConfirm={replaceUserData} />
       <ImportFailureDialog overlay={failureDialog} />
     </>

@@ -8,7 +8,7 @@ import { addDays, DAYS_PER_WEEK, getLaterDate, type LocalDate } from '@/shared/l
 import { ButtonRow, Card, ChipGrid, RaisedButton, ThemedText } from '@/shared/ui';
 
 const MIN_DAY_COUNT = 1;
-const SHORT_BREAK_DAY_COUNT = 3;
+const SHORT_PAUSE_DAY_COUNT = 3;
 const MAX_DAY_COUNT = 60;
 
 interface Props {
@@ -31,7 +31,7 @@ export function PauseForm({ otherResumeDate, onConfirm, onCancel }: Props): Reac
 
   const presets = [
     { text: t('pause.restOfToday'), count: MIN_DAY_COUNT },
-    { text: t('pause.days', { count: SHORT_BREAK_DAY_COUNT }), count: SHORT_BREAK_DAY_COUNT },
+    { text: t('pause.days', { count: SHORT_PAUSE_DAY_COUNT }), count: SHORT_PAUSE_DAY_COUNT },
     { text: t('pause.week'), count: DAYS_PER_WEEK },
   ];
   const steps = [

@@ -96,7 +96,7 @@ export function createNotificationSync(
     health.setState({ testReminderAtMs: testRequest ? Date.parse(testRequest.fireAt) : null });
   }
 
-  async function dismissAnswered(occurrences: Occurrence[]): Promise<void> {
+  async function dismissStaleNotifications(occurrences: Occurrence[]): Promise<void> {
     const displayedIds = await scheduler.listDisplayedIds();
     const dueIds = listDueOccurrences(occurrences, clock.getNowMs()).map(due => due.notificationId);
     const staleIds = displayedIds.filter(id => id !== TEST_REMINDER_ID && !dueIds.includes(id));
@@ -104,7 +104,7 @@ export function createNotificationSync(
   }
 
   return async (snapshot, options) => {
-    await dismissAnswered(snapshot.userData.occurrences).catch(error =>
+    await dismissStaleNotifications(snapshot.userData.occurrences).catch(error =>
       logger.logError('Failed to dismiss notifications', error),
     );
     try {

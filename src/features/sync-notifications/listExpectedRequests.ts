@@ -5,7 +5,7 @@ import {
   findReminderAfterWindowMs,
   getFireAtMs,
   hasResponseTimedOut,
-  listNotifiable,
+  listNotifiableOccurrences,
   type Occurrence,
 } from '@/entities/occurrence';
 import { getOccurrenceActivity, type UserData } from '@/entities/user-data';
@@ -74,9 +74,9 @@ function listTestRequests(
 }
 
 /** Returns snoozes, then reminders, each earliest first. A past one without a trigger was delivered. */
-function listUndelivered({ userData, pending, nowMs }: Input): Occurrence[] {
+function listUndeliveredOccurrences({ userData, pending, nowMs }: Input): Occurrence[] {
   const pendingIds = new Set<string | null>(pending.map(request => request.id));
-  const undelivered = listNotifiable(userData.occurrences).filter(
+  const undelivered = listNotifiableOccurrences(userData.occurrences).filter(
     occurrence => pendingIds.has(occurrence.notificationId) || getFireAtMs(occurrence) > nowMs,
   );
   return [
@@ -89,7 +89,7 @@ function listUndelivered({ userData, pending, nowMs }: Input): Occurrence[] {
 export function listExpectedRequests(input: Input): ReminderRequest[] {
   const { userData, nowMs, timeZone, needsRenewalNotice } = input;
   const t = getTranslator(userData.settings.locale);
-  const undelivered = listUndelivered(input);
+  const undelivered = listUndeliveredOccurrences(input);
   const hasRenewalNotice = needsRenewalNotice && undelivered.length > 0;
 
   const requests = listTestRequests(input, t);

@@ -9,7 +9,7 @@ import { MenuRow } from '@/shared/ui';
 export function UpdateMenuRow(): ReactElement {
   const { t } = useTranslation();
   const { availableVersion, status, checkForUpdate, openStore } = useUpdateCheck();
-  const { runExclusively } = useExclusiveTask();
+  const { runExclusiveTask } = useExclusiveTask();
   const availableText =
     availableVersion === null ? null : t('update.available', { version: availableVersion });
   const statusText = status === null ? undefined : t(`update.status.${status}`);
@@ -34,7 +34,7 @@ export function UpdateMenuRow(): ReactElement {
       value={status === 'failed' ? undefined : statusText}
       detail={status === 'failed' ? statusText : undefined}
       detailColor="error"
-      onPress={() => runExclusively(checkForUpdate)}
+      onPress={() => runExclusiveTask(checkForUpdate)}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { countDone, HISTORY_DAY_COUNT, type Occurrence } from '@/entities/occurrence';
+import { countDoneOccurrences, HISTORY_DAY_COUNT, type Occurrence } from '@/entities/occurrence';
 import { addDays, groupBy, listDates, type LocalDate } from '@/shared/lib';
 
 export interface DaySummary {
@@ -12,6 +12,10 @@ export function summarizeHistory(occurrences: Occurrence[], today: LocalDate): D
   const occurrencesByDate = groupBy(occurrences, occurrence => occurrence.date);
   return listDates(addDays(today, 1 - HISTORY_DAY_COUNT), HISTORY_DAY_COUNT).map(date => {
     const dayOccurrences = occurrencesByDate.get(date) ?? [];
-    return { date, doneCount: countDone(dayOccurrences), totalCount: dayOccurrences.length };
+    return {
+      date,
+      doneCount: countDoneOccurrences(dayOccurrences),
+      totalCount: dayOccurrences.length,
+    };
   });
 }

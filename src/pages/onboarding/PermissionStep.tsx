@@ -52,7 +52,7 @@ function NotificationExample(): ReactElement {
 export function PermissionStep(): ReactElement {
   const { t } = useTranslation();
   const { requestNotificationPermission } = useHealthFixes();
-  const { runExclusively } = useExclusiveTask();
+  const { runExclusiveTask } = useExclusiveTask();
   const saveChange = useSaveChange();
 
   async function finishOnboarding(): Promise<void> {
@@ -71,7 +71,7 @@ export function PermissionStep(): ReactElement {
         <>
           <RaisedButton
             label={t('onboarding.allow')}
-            onPress={() => runExclusively(allowNotifications)}
+            onPress={() => runExclusiveTask(allowNotifications)}
           />
           <TextButton
             variant="paragraphBold"

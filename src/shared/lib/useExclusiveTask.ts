@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 interface ExclusiveTask {
   isRunning: boolean;
   /** Ignores `task` while an earlier one runs, so that a double tap acts once. */
-  runExclusively(task: () => Promise<unknown>): Promise<void>;
+  runExclusiveTask(task: () => Promise<unknown>): Promise<void>;
 }
 
 export function useExclusiveTask(): ExclusiveTask {
@@ -11,7 +11,7 @@ export function useExclusiveTask(): ExclusiveTask {
   // The second tap can arrive before the render that updates `isRunning`.
   const isRunningRef = useRef(false);
 
-  async function runExclusively(task: () => Promise<unknown>): Promise<void> {
+  async function runExclusiveTask(task: () => Promise<unknown>): Promise<void> {
     if (isRunningRef.current) {
       return;
     }
@@ -25,5 +25,5 @@ export function useExclusiveTask(): ExclusiveTask {
     }
   }
 
-  return { isRunning, runExclusively };
+  return { isRunning, runExclusiveTask };
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LayoutAnimationConfig } from 'react-native-reanimated';
 
-import { countDone, type Occurrence } from '@/entities/occurrence';
+import { countDoneOccurrences, type Occurrence } from '@/entities/occurrence';
 import { SPACE } from '@/shared/theme';
 import { createStyles, Section, ThemedText } from '@/shared/ui';
 
@@ -28,7 +28,10 @@ export function OccurrenceList({ title, occurrences, hasMarkers, caption }: Prop
   const progress = occurrences.length > 0 && (
     <View style={styles.progress}>
       <ThemedText variant="detail" color="textSecondary">
-        {t('occurrence.progress', { done: countDone(occurrences), total: occurrences.length })}
+        {t('occurrence.progress', {
+          done: countDoneOccurrences(occurrences),
+          total: occurrences.length,
+        })}
       </ThemedText>
       {hasMarkers && occurrences.length <= MAX_MARKER_COUNT && (
         <View style={styles.markers}>

@@ -43,7 +43,7 @@ it.each([
     deviceInfo: { getAppVersion: () => '1.9.0' },
   });
 
-  await checker.checkNow();
+  await checker.checkVersion();
 
   expect(checker.availableRelease.getState()?.version).toBe(expectedVersion);
 });

@@ -5,7 +5,7 @@ import { completeOccurrence, snoozeOccurrence } from '../transitions';
 
 const MONDAY = '2027-01-11';
 
-function reconcileAt(
+function runReconciliation(
   now,
   { occurrences = [], timeZone = 'Europe/London', ...activityFields } = {},
 ) {
@@ -13,24 +13,24 @@ function reconcileAt(
   return reconcileOccurrences(userData, Date.parse(now), timeZone);
 }
 
-function findOn(date, occurrences) {
+function findOccurrence(date, occurrences) {
   return occurrences.find(occurrence => occurrence.date === date);
 }
 
-const [scheduled] = reconcileAt('2027-01-11T08:00Z');
-const [missed] = reconcileAt('2027-01-11T08:55Z');
+const [scheduled] = runReconciliation('2027-01-11T08:00Z');
+const [missed] = runReconciliation('2027-01-11T08:55Z');
 const snoozed = snoozeOccurrence(scheduled, Date.parse('2027-01-11T09:58Z'));
 const done = { ...completeOccurrence(scheduled), notificationId: null };
 
 describe('a new occurrence', () => {
   it('exists for today and the next 7 dates', () => {
-    const dates = reconcileAt('2027-01-11T08:00Z').map(({ date }) => date.slice(-2));
+    const dates = runReconciliation('2027-01-11T08:00Z').map(({ date }) => date.slice(-2));
 
     expect(dates).toEqual(['11', '12', '13', '14', '15', '18']);
   });
 
   it('belongs to its start date when its reminder is on the date before', () => {
-    const [occurrence] = reconcileAt('2027-01-11T08:00Z', {
+    const [occurrence] = runReconciliation('2027-01-11T08:00Z', {
       days: [2],
       sameTime: '00:15',
       leadMinutes: 30,
@@ -48,7 +48,7 @@ describe('a new occurrence', () => {
   });
 
   it('takes the time of its weekday in Per day mode', () => {
-    const occurrences = reconcileAt('2027-01-11T08:00Z', {
+    const occurrences = runReconciliation('2027-01-11T08:00Z', {
       scheduleMode: 'perDay',
       days: [3, 6],
       perDayTimes: { 3: '18:00', 6: '00:30' },
@@ -61,7 +61,7 @@ describe('a new occurrence', () => {
   });
 
   it('measures the lead in elapsed minutes across a transition', () => {
-    const [occurrence] = reconcileAt('2027-03-27T12:00Z', {
+    const [occurrence] = runReconciliation('2027-03-27T12:00Z', {
       days: [0],
       sameTime: '02:15',
       leadMinutes: 30,
@@ -81,16 +81,18 @@ describe('an existing occurrence', () => {
     ['snoozed', '2027-01-11T09:59Z', 'snoozed', snoozed],
     ['snoozed', '2027-01-11T10:00Z', 'missed', snoozed],
   ])('that was %s is, at %s, %s', (_name, now, state, occurrence) => {
-    expect(findOn(MONDAY, reconcileAt(now, { occurrences: [occurrence] })).state).toBe(state);
+    expect(
+      findOccurrence(MONDAY, runReconciliation(now, { occurrences: [occurrence] })).state,
+    ).toBe(state);
   });
 
   it('stays scheduled when an edit moves remindAt into the past', () => {
-    const occurrences = reconcileAt('2027-01-11T08:45Z', {
+    const occurrences = runReconciliation('2027-01-11T08:45Z', {
       occurrences: [scheduled],
       leadMinutes: 20,
     });
 
-    expect(findOn(MONDAY, occurrences)).toMatchObject({
+    expect(findOccurrence(MONDAY, occurrences)).toMatchObject({
       state: 'scheduled',
       remindAt: '2027-01-11T08:40:00.000Z',
     });
@@ -99,12 +101,15 @@ describe('an existing occurrence', () => {
   it.each([missed, snoozed])(
     'that is $state is scheduled again when remindAt moves into the future',
     occurrence => {
-      const occurrences = reconcileAt('2027-01-11T09:59Z', {
+      const occurrences = runReconciliation('2027-01-11T09:59Z', {
         occurrences: [occurrence],
         sameTime: '17:00',
       });
 
-      expect(findOn(MONDAY, occurrences)).toMatchObject({ state: 'scheduled', snoozeUntil: null });
+      expect(findOccurrence(MONDAY, occurrences)).toMatchObject({
+        state: 'scheduled',
+        snoozeUntil: null,
+      });
     },
   );
 
@@ -112,30 +117,37 @@ describe('an existing occurrence', () => {
     'stays done through %j',
     changes => {
       expect(
-        findOn(MONDAY, reconcileAt('2027-01-11T09:00Z', { occurrences: [done], ...changes })),
+        findOccurrence(
+          MONDAY,
+          runReconciliation('2027-01-11T09:00Z', { occurrences: [done], ...changes }),
+        ),
       ).toBe(done);
     },
   );
 
   it('is unchanged by an edit once it is history', () => {
     expect(
-      findOn(
+      findOccurrence(
         MONDAY,
-        reconcileAt('2027-01-12T08:00Z', { occurrences: [missed], sameTime: '17:00', days: [3] }),
+        runReconciliation('2027-01-12T08:00Z', {
+          occurrences: [missed],
+          sameTime: '17:00',
+          days: [3],
+        }),
       ),
     ).toBe(missed);
   });
 
   it('is recomputed on an earlier date while its stored remindAt is in the future', () => {
-    const stored = reconcileAt('2027-01-11T20:00Z', { sameTime: '22:30' });
+    const stored = runReconciliation('2027-01-11T20:00Z', { sameTime: '22:30' });
 
-    const occurrences = reconcileAt('2027-01-11T20:00Z', {
+    const occurrences = runReconciliation('2027-01-11T20:00Z', {
       occurrences: stored,
       sameTime: '22:30',
       timeZone: 'Asia/Karachi',
     });
 
-    expect(findOn(MONDAY, occurrences)).toMatchObject({
+    expect(findOccurrence(MONDAY, occurrences)).toMatchObject({
       state: 'missed',
       startAt: '2027-01-11T17:30:00.000Z',
     });
@@ -145,9 +157,9 @@ describe('an existing occurrence', () => {
     ['2027-01-11T11:02Z', 'work:2027-01-11:snooze:2027-01-11T10:03:00.000Z'],
     ['2027-01-11T11:03Z', null],
   ])('that was snoozed has, at %s, the notificationId %s', (now, notificationId) => {
-    expect(findOn(MONDAY, reconcileAt(now, { occurrences: [snoozed] })).notificationId).toBe(
-      notificationId,
-    );
+    expect(
+      findOccurrence(MONDAY, runReconciliation(now, { occurrences: [snoozed] })).notificationId,
+    ).toBe(notificationId);
   });
 });
 
@@ -157,28 +169,34 @@ describe.each([
 ])('%s', (_name, changes) => {
   it.each([scheduled, snoozed])('removes a $state occurrence', occurrence => {
     expect(
-      findOn(MONDAY, reconcileAt('2027-01-11T09:59Z', { occurrences: [occurrence], ...changes })),
+      findOccurrence(
+        MONDAY,
+        runReconciliation('2027-01-11T09:59Z', { occurrences: [occurrence], ...changes }),
+      ),
     ).toBeUndefined();
   });
 
   it.each([done, missed])('keeps a $state occurrence', occurrence => {
     expect(
-      findOn(MONDAY, reconcileAt('2027-01-11T09:59Z', { occurrences: [occurrence], ...changes })),
+      findOccurrence(
+        MONDAY,
+        runReconciliation('2027-01-11T09:59Z', { occurrences: [occurrence], ...changes }),
+      ),
     ).toBe(occurrence);
   });
 });
 
 it('suppresses only the dates before pausedUntil', () => {
-  expect(reconcileAt('2027-01-11T08:00Z', { pausedUntil: '2027-01-13' })[0].date).toBe(
+  expect(runReconciliation('2027-01-11T08:00Z', { pausedUntil: '2027-01-13' })[0].date).toBe(
     '2027-01-13',
   );
 });
 
 it('drops the reminder after a long pause when the pause ends early', () => {
-  const stored = reconcileAt('2027-01-11T08:00Z', { pausedUntil: '2027-02-01' });
+  const stored = runReconciliation('2027-01-11T08:00Z', { pausedUntil: '2027-02-01' });
 
   expect(
-    findOn('2027-02-01', reconcileAt('2027-01-11T08:00Z', { occurrences: stored })),
+    findOccurrence('2027-02-01', runReconciliation('2027-01-11T08:00Z', { occurrences: stored })),
   ).toBeUndefined();
 });
 
@@ -189,13 +207,15 @@ it('removes the occurrences of a deleted activity', () => {
 });
 
 it('prunes by the number of past dates, not by age', () => {
-  expect(findOn(MONDAY, reconcileAt('2031-01-01T00:00Z', { occurrences: [done] }))).toBe(done);
+  expect(
+    findOccurrence(MONDAY, runReconciliation('2031-01-01T00:00Z', { occurrences: [done] })),
+  ).toBe(done);
 });
 
 it('returns the same array when nothing changed', () => {
-  const occurrences = reconcileAt('2027-01-11T08:00Z', buildDailyActivity());
+  const occurrences = runReconciliation('2027-01-11T08:00Z', buildDailyActivity());
 
-  expect(reconcileAt('2027-01-11T08:30Z', { ...buildDailyActivity(), occurrences })).toBe(
+  expect(runReconciliation('2027-01-11T08:30Z', { ...buildDailyActivity(), occurrences })).toBe(
     occurrences,
   );
 });

@@ -26,7 +26,7 @@ export function ActivityEditorPage({
 }): ReactElement {
   const { t } = useTranslation();
   const { haptics } = usePlatform();
-  const { runExclusively } = useExclusiveTask();
+  const { runExclusiveTask } = useExclusiveTask();
   const saveChange = useSaveChange();
 
   const activity = useActivity(route.params.activityId);
@@ -41,8 +41,8 @@ export function ActivityEditorPage({
   const exactAlarmSheet = useOverlay();
   const { discardSheet, leaveEditor } = useLeaveGuard(form.isDirty && !exactAlarmSheet.isOpen);
 
-  function saveAndLeave(leaveAction?: NavigationAction): Promise<void> {
-    return runExclusively(async () => {
+  function saveAndCloseEditor(leaveAction?: NavigationAction): Promise<void> {
+    return runExclusiveTask(async () => {
       if (!(await saveChange(saveActivity(activityId, toActivityDraft(form.getValues()))))) {
         return;
       }
@@ -67,7 +67,7 @@ export function ActivityEditorPage({
       footer={
         <>
           <StatusLine form={form} activityId={activityId} />
-          <RaisedButton label={t('common.save')} disabled={!canSave} onPress={saveAndLeave} />
+          <RaisedButton label={t('common.save')} disabled={!canSave} onPress={saveAndCloseEditor} />
         </>
       }
     >
@@ -75,7 +75,7 @@ export function ActivityEditorPage({
       <DiscardSheet
         overlay={discardSheet}
         canSave={canSave}
-        onSave={saveAndLeave}
+        onSave={saveAndCloseEditor}
         onDiscard={leaveEditor}
       />
       <ExactAlarmSheet overlay={{ isOpen: exactAlarmSheet.isOpen, close: () => leaveEditor() }} />

@@ -16,7 +16,7 @@ interface Props {
 export function DiscardSheet({ overlay, canSave, onSave, onDiscard }: Props): ReactElement {
   const { t } = useTranslation();
 
-  function closeAndLeave(handler: LeaveHandler): void {
+  function closeSheetAndLeave(handler: LeaveHandler): void {
     overlay.close();
     handler(overlay.value);
   }
@@ -26,13 +26,13 @@ export function DiscardSheet({ overlay, canSave, onSave, onDiscard }: Props): Re
       <RaisedButton
         label={t('common.save')}
         disabled={!canSave}
-        onPress={() => closeAndLeave(onSave)}
+        onPress={() => closeSheetAndLeave(onSave)}
       />
       <RaisedButton variant="secondary" label={t('editor.keepEditing')} onPress={overlay.close} />
       <RaisedButton
         variant="destructive"
         label={t('editor.discard')}
-        onPress={() => closeAndLeave(onDiscard)}
+        onPress={() => closeSheetAndLeave(onDiscard)}
       />
     </Sheet>
   );
