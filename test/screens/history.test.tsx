@@ -29,6 +29,11 @@ it('agrees with the pressed buttons on the last 30 of 40 days', async () => {
   expect(
     screen.getAllByRole('radio', { name: /0 of 1 done$/ }).map(day => days.indexOf(day)),
   ).toEqual([2, 6, 10, 14, 18, 22, 26]);
+});
+
+it('totals the done entries of the last 30 of 40 days', async () => {
+  await openHistoryAfter(40);
+
   expect(screen.getByRole('summary')).toHaveTextContent('23activities begun with intention');
 });
 
@@ -40,15 +45,22 @@ it('stores 30 past dates after 40 days', async () => {
   );
 });
 
-it('marks a missed entry done and back', async () => {
-  await openHistoryAfter(3);
-  await pressControl(/^Monday, 11 January/, 'radio');
+describe('a missed entry that was pressed', () => {
+  beforeEach(async () => {
+    await openHistoryAfter(3);
+    await pressControl(/^Monday, 11 January/, 'radio');
+    await pressControl('Work: Missed', 'checkbox');
+  });
 
-  await pressControl('Work: Missed', 'checkbox');
-  expect(getControl('Monday, 11 January: 1 of 1 done', 'radio')).toBeChecked();
+  it('counts as done in the calendar', () => {
+    expect(getControl('Monday, 11 January: 1 of 1 done', 'radio')).toBeChecked();
+  });
 
-  await pressControl('Work: Done', 'checkbox');
-  expect(getControl('Work: Missed', 'checkbox')).toBeOnTheScreen();
+  it('returns to missed on a second press', async () => {
+    await pressControl('Work: Done', 'checkbox');
+
+    expect(getControl('Work: Missed', 'checkbox')).toBeOnTheScreen();
+  });
 });
 
 it('has an empty state', async () => {

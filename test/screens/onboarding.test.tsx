@@ -69,15 +69,26 @@ it.each([
   expect(screen.queryAllByText('Reminders are off')).toHaveLength(bannerCount);
 });
 
-it('restores from a file and asks for the notification permission', async () => {
-  const device = await renderApp({ storedText: null });
-  device.services.fileTransfer.pickedContent = JSON.stringify(
-    buildUserData({ activities: [buildActivity()] }),
-  );
+describe('restoring from a file', () => {
+  async function restoreFile() {
+    const device = await renderApp({ storedText: null });
+    device.services.fileTransfer.pickedContent = JSON.stringify(
+      buildUserData({ activities: [buildActivity()] }),
+    );
+    await pressControl('Restore from a file');
+    await pressControl('Restore');
+    return device;
+  }
 
-  await pressControl('Restore from a file');
-  await pressControl('Restore');
+  it('shows its activities on Today', async () => {
+    await restoreFile();
 
-  expect(getControl('Edit Work, 09:00')).toBeOnTheScreen();
-  expect(device.services.systemSettings.permissionRequestCount).toBe(1);
+    expect(getControl('Edit Work, 09:00')).toBeOnTheScreen();
+  });
+
+  it('asks for the notification permission', async () => {
+    const device = await restoreFile();
+
+    expect(device.services.systemSettings.permissionRequestCount).toBe(1);
+  });
 });

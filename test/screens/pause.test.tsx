@@ -55,18 +55,27 @@ it('names the later date when a global pause outlasts the pause of an activity',
 const GLOBAL_PAUSE = { activities: [buildActivity()], settings: { pausedUntil: '2027-01-25' } };
 const ACTIVITY_PAUSE = { activities: [buildActivity({ pausedUntil: '2027-01-25' })] };
 
-it.each([
+describe.each([
   ['Today', 'a global', GLOBAL_PAUSE],
   ['Activities', 'a global', GLOBAL_PAUSE],
   ['Settings', 'a global', GLOBAL_PAUSE],
   ['Today', 'an activity', ACTIVITY_PAUSE],
   ['Activities', 'an activity', ACTIVITY_PAUSE],
-])('%s shows %s pause and resumes it', async (tabName, _kind, options) => {
-  const device = await renderApp(options);
-  await pressControl(tabName, 'tab');
-  expect(screen.getByText('Paused until 25 January')).toBeOnTheScreen();
+])('%s during %s pause', (tabName, _kind, options) => {
+  it('shows the resume date', async () => {
+    await renderApp(options);
 
-  await pressControl('Resume');
+    await pressControl(tabName, 'tab');
 
-  expect(listPendingTimes(device)[0]).toBe('2027-01-11T08:50Z');
+    expect(screen.getByText('Paused until 25 January')).toBeOnTheScreen();
+  });
+
+  it('ends the pause on Resume', async () => {
+    const device = await renderApp(options);
+    await pressControl(tabName, 'tab');
+
+    await pressControl('Resume');
+
+    expect(listPendingTimes(device)[0]).toBe('2027-01-11T08:50Z');
+  });
 });

@@ -3,29 +3,49 @@ import { screen } from '@testing-library/react-native';
 import { buildActivity } from '../builders';
 import { getControl, openSettings, pressControl, renderApp, runUiTask } from '../support/renderApp';
 
-it.each([
+describe.each([
   ['{"activities": [', /^The saved data looks damaged/],
   ['{"schemaVersion": 2, "activities": []}', /^It was saved by a newer version/],
-])('explains the stored text %s and never overwrites it', async (storedText, reason) => {
-  const device = await renderApp({ storedText });
+])('the stored text %s', (storedText, reason) => {
+  it('gets an explanation', async () => {
+    await renderApp({ storedText });
 
-  await pressControl('Try again');
+    await pressControl('Try again');
 
-  expect(screen.getByText(reason)).toBeOnTheScreen();
-  expect(device.getCallCounts().storageWrite).toBe(0);
+    expect(screen.getByText(reason)).toBeOnTheScreen();
+  });
+
+  it('is never overwritten', async () => {
+    const device = await renderApp({ storedText });
+
+    await pressControl('Try again');
+
+    expect(device.getCallCounts().storageWrite).toBe(0);
+  });
 });
 
-it('opens the data and arms its reminders when a retry succeeds', async () => {
-  const device = await renderApp({ activities: [buildActivity()] });
-  await runUiTask(() => device.forceStopApp());
-  device.services.storage.isReadFailing = true;
-  await runUiTask(() => device.openApp());
-  device.services.storage.isReadFailing = false;
+describe('a retry that succeeds', () => {
+  async function retryFailedRead() {
+    const device = await renderApp({ activities: [buildActivity()] });
+    await runUiTask(() => device.forceStopApp());
+    device.services.storage.isReadFailing = true;
+    await runUiTask(() => device.openApp());
+    device.services.storage.isReadFailing = false;
+    await pressControl('Try again');
+    return device;
+  }
 
-  await pressControl('Try again');
+  it('opens the data', async () => {
+    await retryFailedRead();
 
-  expect(getControl('Edit Work, 09:00')).toBeOnTheScreen();
-  expect(device.state.triggers).toMatchObject(Array(6).fill({ isArmed: true }));
+    expect(getControl('Edit Work, 09:00')).toBeOnTheScreen();
+  });
+
+  it('arms the reminders', async () => {
+    const device = await retryFailedRead();
+
+    expect(device.state.triggers).toMatchObject(Array(6).fill({ isArmed: true }));
+  });
 });
 
 it('saves an unchanged copy of unreadable data', async () => {

@@ -76,7 +76,7 @@ describe('the test reminder', () => {
     expect(getControl(BUTTON_NAME)).toBeDisabled();
   });
 
-  it('arrives after one minute and can then be sent again', async () => {
+  it('arrives after one minute', async () => {
     const device = await openHealth();
     await pressControl(BUTTON_NAME);
 
@@ -86,6 +86,14 @@ describe('the test reminder', () => {
       title: 'Test reminder',
       deliveredAt: '2027-01-11T08:01:00.000Z',
     });
+  });
+
+  it('can be sent again after it arrived', async () => {
+    const device = await openHealth();
+    await pressControl(BUTTON_NAME);
+
+    await runUiTask(() => device.advanceClockTo('2027-01-11T08:02Z'));
+
     expect(getControl(BUTTON_NAME)).toBeEnabled();
   });
 

@@ -15,13 +15,27 @@ describe('the due card', () => {
     return device;
   }
 
-  it('marks the reminder done with one haptic and dismisses its notification', async () => {
-    const device = await openAppAfterDelivery();
+  it('marks the reminder done', async () => {
+    await openAppAfterDelivery();
 
     await pressControl('Done');
 
     expect(getControl('Work: Done', 'checkbox')).toBeChecked();
+  });
+
+  it('plays one haptic on Done', async () => {
+    const device = await openAppAfterDelivery();
+
+    await pressControl('Done');
+
     expect(device.services.haptics.impactCount).toBe(1);
+  });
+
+  it('dismisses the notification on Done', async () => {
+    const device = await openAppAfterDelivery();
+
+    await pressControl('Done');
+
     expect(device.state.displayed).toEqual([]);
   });
 
